@@ -1,0 +1,12 @@
+// Unit tests sit beside their code; API tests are in test/. Screens run under Jest and journeys under Playwright.
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{core,authoring,backend,frontend,dev,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', '**/dist/**'],
+    env: { TZ: 'Europe/Paris' },
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
