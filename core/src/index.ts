@@ -1,0 +1,21 @@
+// Pupitre's rules and API types, for the app and the server alike.
+export type * from './schemas';
+export * from './account/access';
+export * from './account/grades';
+export * from './account/profiles';
+export * from './content/formula';
+export * from './content/richText';
+export * from './marking/markExercise';
+export * from './marking/markNumber';
+export * from './marking/markQuiz';
+export * from './marking/markWord';
+export * from './marking/readNumber';
+export * from './practice/reviewDeck';
+export * from './progress/lessonProgress';
+export * from './progress/standing';
+export * from './progress/summary';
+export * from './quiz/attempt';
+export * from './quiz/limits';
+export * from './quiz/random';
+export * from './time/countdown';
+export * from './time/days';

@@ -1,0 +1,39 @@
+// Marks what a pupil typed in a blank.
+import type { WordKey } from '../schemas';
+import { markNumber } from './markNumber';
+import { readNumber } from './readNumber';
+
+const LIGATURES: Record<string, string> = { œ: 'oe', Œ: 'Oe', æ: 'ae', Æ: 'Ae' };
+
+/** Removes what never matters: styles of apostrophe and dash, ligatures, extra spaces, composition. */
+const tidyWords = (text: string): string =>
+  text
+    .replace(/[’‘ʼ´`′]/g, "'")
+    .normalize('NFKC')
+    .replace(/[−‐-―]/g, '-')
+    .replace(/[œŒæÆ]/g, (ligature) => LIGATURES[ligature] ?? ligature)
+    .replace(/([OA])E/g, '$1e')
+    .replace(/\s+/g, ' ')
+    .replace(/ ?(['-]) ?/g, '$1')
+    .trim();
+
+/** Also removes case, accents, and hyphens between words. */
+export const foldWords = (text: string): string =>
+  tidyWords(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/(\p{L})\p{M}+/gu, '$1')
+    .replace(/(\p{L})-(?=\p{L})/gu, '$1 ');
+
+function comparable(text: string, strict: WordKey['strict']): string {
+  if (strict === 'case') return tidyWords(text);
+  return strict === 'accents' ? tidyWords(text).toLowerCase() : foldWords(text);
+}
+
+export function markWord(typed: string, key: WordKey): 'right' | 'wrong' {
+  const matches = (accepted: string) =>
+    readNumber(accepted)
+      ? markNumber(typed, { value: accepted }) === 'right'
+      : comparable(typed, key.strict) === comparable(accepted, key.strict);
+  return key.accepted.some(matches) ? 'right' : 'wrong';
+}

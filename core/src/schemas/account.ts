@@ -1,0 +1,56 @@
+// The account, its profiles and its subscription.
+import { z } from 'zod';
+import { PLAN_MONTHS } from '../account/access';
+import { cleanName, MAX_NAME_LENGTH, MAX_SPECIALITIES, nameProblem } from '../account/profiles';
+import { gradeSchema, slugSchema, textSchema, timeSchema, uuidSchema } from './common';
+
+export const accountSchema = z.object({
+  id: uuidSchema,
+  authSubject: z.string(),
+  email: z.string(),
+  createdAt: timeSchema,
+  /** Where "Help" writes to: the operator's address. */
+  supportEmail: z.string(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+const nameSchema = z
+  .string()
+  .max(500)
+  .overwrite(cleanName)
+  .refine((name) => nameProblem(name) === null, `Must hold 1 to ${MAX_NAME_LENGTH} printable characters`);
+
+export const profileSchema = z.object({
+  id: uuidSchema,
+  accountId: uuidSchema,
+  name: nameSchema,
+  grade: gradeSchema,
+  specialities: z.array(slugSchema).max(MAX_SPECIALITIES),
+  avatarColor: z.string(),
+  createdAt: timeSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const newProfileSchema = profileSchema
+  .pick({ id: true, name: true, grade: true, specialities: true })
+  .partial({ specialities: true });
+export type NewProfile = z.infer<typeof newProfileSchema>;
+
+export const profileChangeSchema = newProfileSchema.omit({ id: true }).partial();
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+export const entitlementSchema = z.object({
+  accountId: uuidSchema,
+  /** False once expired or refunded. */
+  isPremium: z.boolean(),
+  /** Null when nothing was bought, or when an operator granted premium. */
+  planMonths: z.literal(PLAN_MONTHS).nullable(),
+  expiresAt: timeSchema.nullable(),
+  willRenew: z.boolean(),
+  originalTransactionId: z.string().nullable(),
+  /** The server's time when it answered. */
+  lastVerifiedAt: timeSchema,
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const receiptSchema = z.object({ receipt: textSchema(16_000).min(1) });

@@ -1,0 +1,125 @@
+// The programme as the app lists and searches it. Strings are plain text.
+import { z } from 'zod';
+import { daySchema, gradeSchema, hashSchema, slugSchema } from './common';
+
+const creditSchema = z.object({
+  /** Null when an AI model wrote the lesson. */
+  author: z.string().nullable(),
+  /** Set while the text is the one that this teacher read. */
+  review: z.object({ by: z.string(), on: daySchema }).nullable(),
+});
+export type Credit = z.infer<typeof creditSchema>;
+
+/** A part that the lesson lacks has a null path or id. */
+export const lessonSchema = z.object({
+  id: slugSchema,
+  chapterId: slugSchema,
+  order: z.int(),
+  title: z.string(),
+  keywords: z.array(z.string()),
+  credit: creditSchema,
+  videoPath: z.string().nullable(),
+  videoSeconds: z.int().nullable(),
+  courseSheetPath: z.string(),
+  revisionSheetPath: z.string().nullable(),
+  quizPoolId: slugSchema.nullable(),
+  exerciseSetId: slugSchema.nullable(),
+  /** The `version` of each part, so that a device knows when its copy is stale. */
+  versions: z.object({
+    course: hashSchema,
+    revision: hashSchema.nullable(),
+    quiz: hashSchema.nullable(),
+    exercises: hashSchema.nullable(),
+  }),
+  /** What anyone may know of the parts, locked or not. */
+  preview: z.object({
+    courseWords: z.int(),
+    revisionWords: z.int(),
+    revisionHeadings: z.array(z.string()),
+    videoHeadings: z.array(z.string()),
+    questionCount: z.int(),
+    exerciseCount: z.int(),
+  }),
+});
+export type Lesson = z.infer<typeof lessonSchema>;
+
+const chapterSchema = z.object({
+  id: slugSchema,
+  subjectId: slugSchema,
+  grade: gradeSchema,
+  order: z.int(),
+  title: z.string(),
+  lessons: z.array(lessonSchema),
+});
+export type Chapter = z.infer<typeof chapterSchema>;
+
+const subjectSchema = z.object({
+  id: slugSchema,
+  name: z.string(),
+  grades: z.array(gradeSchema),
+  /** A speciality in the grade asked for. */
+  speciality: z.boolean(),
+  chapters: z.array(chapterSchema),
+});
+export type Subject = z.infer<typeof subjectSchema>;
+
+const examSchema = z.object({
+  id: z.enum(['brevet', 'bac']),
+  grade: gradeSchema,
+  /** The day of the first paper. */
+  date: daySchema,
+  papers: z.array(z.object({ date: daySchema, title: z.string() })),
+});
+export type Exam = z.infer<typeof examSchema>;
+
+export const cataloguePageSchema = z.object({
+  /** The same on every page of one state of the grade's catalogue. */
+  version: hashSchema,
+  subjects: z.array(subjectSchema),
+  exams: z.array(examSchema),
+  nextCursor: z.string().nullable(),
+});
+export type CataloguePage = z.infer<typeof cataloguePageSchema>;
+
+const placeFields = {
+  grade: gradeSchema,
+  subjectId: slugSchema,
+  subjectName: z.string(),
+  chapterTitle: z.string(),
+};
+
+/** GET /lessons/:id: one lesson of any grade, with where it stands. */
+export const placedLessonSchema = lessonSchema.extend(placeFields);
+export type PlacedLesson = z.infer<typeof placedLessonSchema>;
+
+export const searchResultsSchema = z.object({
+  results: z.array(
+    z.object({
+      lessonId: slugSchema,
+      title: z.string(),
+      ...placeFields,
+      /** A passage of the free course sheet. */
+      excerpt: z.string(),
+      /** The words of the title and excerpt to highlight, as they are spelt there. */
+      matches: z.array(z.string()),
+    }),
+  ),
+});
+export type SearchResult = z.infer<typeof searchResultsSchema>['results'][number];
+
+const captionSchema = z.object({
+  start: z.number(),
+  end: z.number(),
+  text: z.string(),
+  /** The title of the scene, on its first caption. */
+  scene: z.string().optional(),
+});
+export type Caption = z.infer<typeof captionSchema>;
+
+export const videoSchema = z.object({
+  url: z.string(),
+  expiresAt: z.string(),
+  seconds: z.int(),
+  captions: z.array(captionSchema),
+});
+export type Video = z.infer<typeof videoSchema>;

@@ -1,0 +1,8 @@
+// The API's shapes. The app imports only their types, so that zod stays out of its bundle.
+export * from './account';
+export * from './catalogue';
+export * from './common';
+export * from './feedback';
+export * from './questions';
+export * from './sheet';
+export * from './work';

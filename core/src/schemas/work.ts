@@ -1,0 +1,151 @@
+// What a pupil does. Ids are made on the device, so every write can be repeated without effect.
+import { z } from 'zod';
+import {
+  MAX_ANSWER_LENGTH,
+  MAX_CHOICES,
+  MAX_PLAN_TITLE_LENGTH,
+  MOCK_EXAM_SIZE,
+  QUIZ_SIZE,
+} from '../quiz/limits';
+import { daySchema, hashSchema, slugSchema, textSchema, timeSchema, uuidSchema } from './common';
+
+/** Indexes into the question's own `choices`, or the text typed. */
+const answerSchema = z.union([
+  z.array(z.int().min(0).lt(MAX_CHOICES)).max(MAX_CHOICES),
+  textSchema(MAX_ANSWER_LENGTH),
+]);
+export type Answer = z.infer<typeof answerSchema>;
+
+const countSchema = z.int().min(0).max(1000);
+
+/** POST /attempts. A score sent with it is ignored. */
+export const newAttemptSchema = z.object({
+  id: uuidSchema,
+  profileId: uuidSchema,
+  lessonId: slugSchema,
+  poolVersion: hashSchema,
+  questionIds: z.array(slugSchema).min(1).max(QUIZ_SIZE),
+  answers: z.record(slugSchema, answerSchema),
+  startedAt: timeSchema,
+  lastActivityAt: timeSchema.optional(),
+  finishedAt: timeSchema.nullish(),
+  state: z.enum(['inProgress', 'submitted', 'abandoned']),
+});
+export type NewAttempt = z.infer<typeof newAttemptSchema>;
+
+export const attemptSchema = newAttemptSchema.extend({
+  lastActivityAt: timeSchema,
+  finishedAt: timeSchema.nullable(),
+  score: countSchema,
+  total: countSchema,
+  /** The questions got wrong; empty until it is submitted. */
+  missed: z.array(slugSchema),
+});
+export type QuizAttempt = z.infer<typeof attemptSchema>;
+
+const exerciseResultSchema = z
+  .object({
+    id: uuidSchema,
+    profileId: uuidSchema,
+    lessonId: slugSchema,
+    kind: z.enum(['order', 'match', 'blank']),
+    correctItems: countSchema,
+    totalItems: countSchema.min(1),
+    doneAt: timeSchema,
+  })
+  .refine((result) => result.correctItems <= result.totalItems, {
+    path: ['correctItems'],
+    error: 'Must not exceed totalItems',
+  });
+export type ExerciseResult = z.infer<typeof exerciseResultSchema>;
+
+/** POST /exercise-results. */
+export const exerciseRunSchema = z.object({
+  runId: uuidSchema,
+  results: z
+    .array(exerciseResultSchema)
+    .min(1)
+    .max(3)
+    .refine(
+      (results) => new Set(results.map(({ kind }) => kind)).size === results.length,
+      'Must hold one result a kind',
+    )
+    .refine(
+      (results) => new Set(results.map(({ profileId, lessonId }) => `${profileId} ${lessonId}`)).size <= 1,
+      'Must all be for one profile and one lesson',
+    ),
+});
+export type ExerciseRun = z.infer<typeof exerciseRunSchema>;
+
+/** PUT /progress. Without `positionAt` the stored position stays. */
+export const progressChangeSchema = z.object({
+  profileId: uuidSchema,
+  lessonId: slugSchema,
+  videoPositionSec: z.int().min(0).max(86_400),
+  positionAt: timeSchema.nullish(),
+  videoDone: z.boolean(),
+  sheetOpened: z.boolean(),
+  lastOpenedAt: timeSchema,
+});
+export type ProgressChange = z.infer<typeof progressChangeSchema>;
+
+export const lessonProgressSchema = progressChangeSchema.extend({
+  /** From submitted attempts only; null until there is one. */
+  bestQuizPct: z.int().nullable(),
+});
+export type LessonProgress = z.infer<typeof lessonProgressSchema>;
+
+const practiceItemSchema = z.object({
+  lessonId: slugSchema,
+  poolVersion: hashSchema,
+  questionId: slugSchema,
+  answer: answerSchema.nullable(),
+});
+
+/** POST /practice-runs: a finished daily review or mock exam. It counts towards no lesson's scores. */
+export const newPracticeRunSchema = z.object({
+  id: uuidSchema,
+  profileId: uuidSchema,
+  kind: z.enum(['review', 'mock']),
+  items: z.array(practiceItemSchema).min(1).max(MOCK_EXAM_SIZE),
+  startedAt: timeSchema,
+  finishedAt: timeSchema,
+});
+export type NewPracticeRun = z.infer<typeof newPracticeRunSchema>;
+
+export const practiceRunSchema = newPracticeRunSchema.extend({
+  items: z.array(practiceItemSchema.extend({ right: z.boolean() })),
+});
+export type PracticeRun = z.infer<typeof practiceRunSchema>;
+
+/** PUT /plans. The latest `updatedAt` wins, and a deleted plan stays deleted. */
+export const revisionPlanSchema = z.object({
+  id: uuidSchema,
+  profileId: uuidSchema,
+  title: textSchema(MAX_PLAN_TITLE_LENGTH).trim().min(1),
+  date: daySchema,
+  lessonIds: z.array(slugSchema).min(1).max(400),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+  deleted: z.boolean(),
+});
+export type RevisionPlan = z.infer<typeof revisionPlanSchema>;
+
+/**
+ * GET /progress: a profile's changes, in the order that the server stored them. A submitted attempt,
+ * an exercise run and a practice run each come exactly once, and a page never splits a run.
+ */
+export const progressPageSchema = z.object({
+  lessons: z.array(lessonProgressSchema),
+  attempts: z.array(attemptSchema),
+  exerciseResults: z.array(exerciseResultSchema.safeExtend({ runId: uuidSchema })),
+  practiceRuns: z.array(practiceRunSchema),
+  plans: z.array(revisionPlanSchema),
+  /** Null on the last page. */
+  nextCursor: z.string().nullable(),
+  /** Where this page ends: ask from here later to get only what changed. */
+  syncCursor: z.string(),
+  /** True when the cursor sent is not one of this history (a restored backup): the page starts from the beginning. */
+  restarted: z.boolean(),
+});
+export type ProgressPage = z.infer<typeof progressPageSchema>;
