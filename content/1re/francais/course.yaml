@@ -1,0 +1,48 @@
+reference: "BO spécial n° 1 du 22 janvier 2019, modifié au BO n° 18 du 30 avril 2020 ; œuvres : BO n° 30 du 24 juillet 2025"
+chapitres:
+  - titre: "La poésie du XIXe siècle au XXIe siècle"
+    lecons:
+      - fichier: rimbaud-cahier-douai-emancipations
+        titre: "Rimbaud, Cahier de Douai : émancipations créatrices"
+      - fichier: ponge-rage-expression-atelier
+        titre: "Ponge, La Rage de l'expression : dans l'atelier du poète"
+      - fichier: helene-dorion-mes-forets
+        titre: "Hélène Dorion, Mes forêts : la poésie, la nature, l'intime"
+  - titre: "La littérature d'idées du XVIe siècle au XVIIIe siècle"
+    lecons:
+      - fichier: boetie-discours-servitude-volontaire
+        titre: "La Boétie, Discours de la servitude volontaire : « défendre » et « entretenir » la liberté"
+      - fichier: fontenelle-entretiens-pluralite-mondes
+        titre: "Fontenelle, Entretiens sur la pluralité des mondes : le goût de la science"
+      - fichier: graffigny-lettres-peruvienne-nouvel
+        titre: "Graffigny, Lettres d'une Péruvienne : « un nouvel univers s'est offert à mes yeux »"
+  - titre: "Le roman et le récit du Moyen Âge au XXIe siècle"
+    lecons:
+      - fichier: chretien-troyes-chevalier-charrette
+        titre: "Chrétien de Troyes, Le Chevalier de la charrette : le roman et l'invention de l'amour"
+      - fichier: zola-pot-bouille-devoiler
+        titre: "Zola, Pot-Bouille : dévoiler les rouages de la société"
+      - fichier: simone-schwarz-bart-pluie
+        titre: "Simone Schwarz-Bart, Pluie et vent sur Télumée Miracle : tisser les mémoires, habiter le monde"
+  - titre: "Le théâtre du XVIIe siècle au XXIe siècle"
+    lecons:
+      - fichier: corneille-menteur-mensonge-comedie
+        titre: "Corneille, Le Menteur : mensonge et comédie"
+      - fichier: musset-ne-badine-pas
+        titre: "Musset, On ne badine pas avec l'amour : les jeux du cœur et de la parole"
+      - fichier: sarraute-oui-non-theatre
+        titre: "Sarraute, Pour un oui ou pour un non : théâtre et dispute"
+  - titre: "Étude de la langue"
+    lecons:
+      - fichier: subordonnees-circonstancielles-relations-logiques
+        titre: "Les subordonnées circonstancielles et les relations logiques"
+      - fichier: interrogation-negation
+        titre: "L'interrogation et la négation"
+  - titre: "Méthodes des épreuves anticipées"
+    lecons:
+      - fichier: commentaire-texte
+        titre: "Le commentaire de texte"
+      - fichier: dissertation-oeuvre
+        titre: "La dissertation sur œuvre"
+      - fichier: oral-explication-lineaire-grammaire
+        titre: "L'oral : explication linéaire, grammaire et entretien"
