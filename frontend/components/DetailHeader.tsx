@@ -1,0 +1,48 @@
+// The header of a pushed screen: a round back button, the title, and room for one action.
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGoBack } from '../hooks/useGoBack';
+import { makeStyles } from '../hooks/useTheme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** A cross rather than an arrow, for a step that one leaves. */
+  closes?: boolean;
+  onBack?: () => void;
+  trailing?: ReactNode;
+}
+
+export function DetailHeader({ title, subtitle, closes, onBack, trailing }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const goBack = useGoBack();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={closes ? 'close' : 'chevron-back'}
+        label={t(closes ? 'common.close' : 'common.back')}
+        onPress={onBack ?? goBack}
+      />
+      <View style={styles.words}>
+        <Text variant="heading" level={1} numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+}));

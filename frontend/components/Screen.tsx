@@ -1,0 +1,94 @@
+// The frame of every screen: safe areas, a readable scrolling column, a fixed header and a pinned footer.
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { makeStyles, useTheme } from '../hooks/useTheme';
+
+interface Props {
+  children: ReactNode;
+  /** Stays in place above the content. */
+  header?: ReactNode;
+  /** Stays in reach at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** A form's column rather than a page's. */
+  narrow?: boolean;
+  /** On the card's colour rather than the page's. */
+  plain?: boolean;
+  scrollEnabled?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  narrow = false,
+  plain,
+  scrollEnabled,
+  scrollRef,
+  contentStyle,
+  testID,
+}: Props) {
+  const { wide } = useTheme();
+  const styles = useStyles(narrow);
+  const underTabBar = useContext(BottomTabBarHeightContext) !== undefined && !wide;
+  return (
+    <SafeAreaView
+      role="main"
+      testID={testID}
+      edges={underTabBar ? ['top', 'left', 'right'] : undefined}
+      style={[styles.page, plain && styles.plain]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header && <View style={[styles.column, styles.header]}>{header}</View>}
+        <ScrollView
+          ref={scrollRef}
+          // A page with nothing to press must still scroll from the keyboard.
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          scrollEnabled={scrollEnabled}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            !header && styles.headless,
+            underTabBar && styles.aboveTabBar,
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, size, space, wide }, narrow: boolean) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  plain: { backgroundColor: colors.card },
+  fill: { flex: 1 },
+  scroll: { flex: 1, outlineOffset: -size.focusRing },
+  column: {
+    width: '100%',
+    maxWidth: narrow ? size.narrowColumn : size.column,
+    alignSelf: 'center',
+    gap: space.between,
+    paddingHorizontal: space.lg,
+  },
+  header: { paddingTop: wide ? space.xxl : space.md, paddingBottom: space.sm },
+  content: { flexGrow: 1, paddingTop: space.sm, paddingBottom: space.xxl },
+  headless: { paddingTop: wide ? space.xxl : space.lg },
+  aboveTabBar: { paddingBottom: size.tabBar + 2 * space.xxxl },
+  footer: { paddingTop: space.between, paddingBottom: wide ? space.xxl : space.lg },
+}));

@@ -1,0 +1,33 @@
+// A card with a coloured bar down its left edge.
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '../constants/colors';
+import { makeStyles } from '../hooks/useTheme';
+import { Card } from './Card';
+
+interface Props {
+  children: ReactNode;
+  tone?: Tone;
+  /** Flat on the tone's tint, for a box inside another card. */
+  tinted?: boolean;
+  flush?: boolean;
+  testID?: string;
+}
+
+export function StripeCard({ children, tone = 'primary', tinted, flush, testID }: Props) {
+  const styles = useStyles(tone);
+  return (
+    <Card flush style={tinted && styles.tinted} contentStyle={styles.row} testID={testID}>
+      <View style={styles.stripe} />
+      <View style={[styles.body, !flush && styles.padded]}>{children}</View>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ tones, size, space }, tone: Tone) => ({
+  tinted: { backgroundColor: tones[tone].tint, boxShadow: 'none' },
+  row: { flexDirection: 'row' },
+  stripe: { width: size.stripe, backgroundColor: tones[tone].fill },
+  body: { flex: 1 },
+  padded: { padding: space.card, gap: space.sm },
+}));

@@ -1,0 +1,82 @@
+// Gives the app and Paper one theme, following the system, the window and the pupil's reading comfort.
+import { isLoaded, loadAsync } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useEffect, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DYSLEXIC_FONTS } from '../constants/fonts';
+import type { IconName } from '../constants/icons';
+import { SCALE, WIDE_WINDOW } from '../constants/layout';
+import { toPaperTheme } from '../constants/paperTheme';
+import { buildTheme } from '../constants/theme';
+import { DYSLEXIC } from '../constants/typography';
+import { ThemeContext } from '../hooks/useTheme';
+
+interface Comfort {
+  textSize: 'normal' | 'large' | 'larger';
+  wideSpacing: boolean;
+  dyslexicFont: boolean;
+  theme: 'system' | 'light' | 'dark';
+}
+const DEFAULT_COMFORT: Comfort = {
+  textSize: 'normal',
+  wideSpacing: false,
+  dyslexicFont: false,
+  theme: 'system',
+};
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, color, size }) => <Ionicons aria-hidden name={name as IconName} color={color} size={size} />,
+};
+
+/** The font is fetched only once a pupil asks for it; Inter stays until it has arrived. */
+function useDyslexicFont(wanted: boolean): boolean {
+  const [loaded, setLoaded] = useState(() => isLoaded(DYSLEXIC.regular));
+  useEffect(() => {
+    if (wanted)
+      loadAsync(DYSLEXIC_FONTS).then(
+        () => setLoaded(true),
+        () => setLoaded(false),
+      );
+  }, [wanted]);
+  return wanted && loaded;
+}
+
+export function ThemeProvider({
+  comfort = DEFAULT_COMFORT,
+  children,
+}: {
+  comfort?: Comfort;
+  children: ReactNode;
+}) {
+  const { textSize, wideSpacing } = comfort;
+  const { width } = useWindowDimensions();
+  const system = useColorScheme();
+  const reducedMotion = useReducedMotion();
+  const dyslexicFont = useDyslexicFont(comfort.dyslexicFont);
+  const dark = (comfort.theme === 'system' ? system : comfort.theme) === 'dark';
+  const wide = width >= WIDE_WINDOW;
+  const windowScale = Math.min(SCALE.max, Math.max(SCALE.min, width / SCALE.referenceWidth));
+
+  const theme = useMemo(
+    () => buildTheme({ dark, wide, windowScale, textSize, wideSpacing, dyslexicFont, reducedMotion }),
+    [dark, wide, windowScale, textSize, wideSpacing, dyslexicFont, reducedMotion],
+  );
+  const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.page);
+  }, [theme.colors.page]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <StatusBar style={dark ? 'light' : 'dark'} />
+        {children}
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,14 @@
+// Leaves a screen. One that was opened by its address has nothing behind it, and goes to the first screen.
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+export function useGoBack(): () => void {
+  const navigation = useNavigation();
+  return useCallback(() => {
+    if (navigation.canGoBack()) navigation.goBack();
+    else
+      navigation.dispatch(({ routeNames }) =>
+        CommonActions.reset({ routes: routeNames.slice(0, 1).map((name) => ({ name })) }),
+      );
+  }, [navigation]);
+}

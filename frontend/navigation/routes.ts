@@ -1,0 +1,41 @@
+// Every screen and what it is opened with.
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The parts of a lesson, spelt as in its address. */
+export const LESSON_TABS = ['video', 'cours', 'revision', 'quiz', 'exercices'] as const;
+export type LessonTab = (typeof LESSON_TABS)[number];
+
+export type TabParams = {
+  Home: undefined;
+  Subjects: undefined;
+  Progress: undefined;
+  Account: undefined;
+};
+
+export type RootParams = {
+  Welcome: undefined;
+  ProfilePicker: undefined;
+  ProfileForm: { profileId?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  ChapterList: { subjectId: string };
+  Lesson: { lessonId: string; tab?: LessonTab };
+  Quiz: { lessonId: string };
+  Results: { attemptId: string };
+  Exercise: { lessonId: string };
+  Paywall: undefined;
+  ReadingComfort: undefined;
+  Storage: undefined;
+  DeleteAccount: undefined;
+  NotFound: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's interface
+    interface RootParamList extends RootParams {}
+  }
+}
