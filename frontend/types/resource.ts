@@ -1,0 +1,13 @@
+// How a read or an action that may need the network turns out.
+import type { ErrorCode } from '@pupitre/core';
+
+/** A 5xx counts as `offline`. */
+export type Failure = 'offline' | 'timeout' | ErrorCode;
+
+export type Outcome<T = void> = { ok: true; value: T } | { ok: false; reason: Failure };
+
+export type Unready = 'loading' | 'offline' | 'timeout' | 'locked' | 'missing';
+
+export type Loaded<T> = { status: 'ready'; data: T } | { status: Unready; data?: undefined };
+
+export type Resource<T> = Loaded<T> & { retry: () => void };

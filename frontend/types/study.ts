@@ -1,0 +1,28 @@
+// The programme, and work in progress, as the screens see them.
+import type { Exam, FirstTry, Grade, PlacedLesson, QuizAttempt, QuizDraw, Subject } from '@pupitre/core';
+
+export interface Catalogue {
+  grade: Grade;
+  version: string;
+  subjects: Subject[];
+  exams: Exam[];
+  /** Every lesson of the grade, in programme order. */
+  lessons: PlacedLesson[];
+}
+
+export interface QuizDraft {
+  attempt: QuizAttempt;
+  choiceOrders: QuizDraw['choiceOrders'];
+  /** The question on screen. */
+  index: number;
+}
+
+export interface ExerciseDraft {
+  runId: string;
+  profileId: string;
+  lessonId: string;
+  setVersion: string;
+  /** The first try at each item so far, in the set's order. */
+  tries: FirstTry[];
+  lastActivityAt: string;
+}
