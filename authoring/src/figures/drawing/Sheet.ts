@@ -1,0 +1,149 @@
+// Collects a figure's elements in teaching order, then places its labels and frames the result.
+import { shade } from './palette';
+import { placeLabels, type Label, type Obstacles, type Placement } from './placeLabels';
+import {
+  boundsOf,
+  boxAround,
+  centerOf,
+  corners,
+  grow,
+  overlapArea,
+  pairs,
+  sizeOf,
+  type Box,
+  type Point,
+} from './plane';
+import type { Spot } from './spots';
+import { stroke, type Pen } from './strokes';
+import { circle, element, group } from './svg';
+import { writeText, type TextBlock } from './text';
+
+export interface Drawing {
+  svg: string;
+  width: number;
+  height: number;
+  warnings: string[];
+}
+
+export const WIDTH = 340;
+/** What a drawing may span, once the margins are kept. */
+export const INNER_WIDTH = 336;
+const PHONE_WIDTH = 330;
+const SMALLEST_LEGIBLE = 10.5;
+
+function collisions(placed: [Label, Placement][]): string[] {
+  const quote = ({ block }: Label) => `« ${block.lines.join(' ')} »`;
+  return placed.flatMap(([label, { box }], index) =>
+    placed
+      .slice(index + 1)
+      .filter(([, other]) => overlapArea(grow(box, -1), grow(other.box, -1)) > 0)
+      .map(
+        ([other]) =>
+          `Les textes ${quote(label)} et ${quote(other)} se chevauchent : raccourcissez-les, écartez-les ou retirez-en un.`,
+      ),
+  );
+}
+
+export class Sheet {
+  readonly warnings: string[] = [];
+  private readonly parts: (string | Label)[] = [];
+  private readonly extent: Point[] = [];
+  private readonly obstacles: Obstacles = { lines: [], boxes: [] };
+  private busyBackground = false;
+
+  /** The lowest point drawn so far, movable labels aside. */
+  get bottom(): number {
+    return boundsOf(this.extent).bottom;
+  }
+
+  keepLabelsIn(frame: Box): void {
+    this.obstacles.frame = frame;
+  }
+
+  /** Stops labels from widening what is drawn so far beyond a phone's width. */
+  keepLabelsInWidth(): void {
+    const bounds = boundsOf(this.extent);
+    const { width, height } = sizeOf(bounds);
+    this.keepLabelsIn(boxAround(centerOf(bounds), { width: Math.max(width, WIDTH), height: height + WIDTH }));
+  }
+
+  /** Gives every movable label a halo, as over a grid or a map. */
+  haloLabels(): void {
+    this.busyBackground = true;
+  }
+
+  /** Adds something that labels may cover. */
+  add(svg: string, extent: Point[] = []): void {
+    this.parts.push(svg);
+    this.extent.push(...extent);
+  }
+
+  /** Adds something that labels must not cover. */
+  solid(svg: string, box: Box): void {
+    this.add(svg, corners(box));
+    this.obstacles.boxes.push(box);
+  }
+
+  line(points: Point[], pen: Pen = {}): void {
+    this.add(stroke(points, pen), corners(grow(boundsOf(points), pen.arrow ? 3 : 0)));
+    this.obstacles.lines.push(...pairs(pen.closed ? [...points, ...points.slice(0, 1)] : points));
+  }
+
+  dot(at: Point, fill: string, radius = 3): void {
+    this.solid(circle(at, radius, { fill }), grow(boundsOf([at]), radius));
+  }
+
+  /** Writes a text exactly around a centre. */
+  write(block: TextBlock, at: Point): void {
+    this.label(block, [{ at, cost: 0 }]);
+    this.extent.push(...corners(boxAround(at, block)));
+  }
+
+  /** Writes a text at the best of its spots, chosen once everything is drawn. */
+  label(block: TextBlock, spots: Spot[]): void {
+    if (block.width > 0) this.parts.push({ block, spots });
+  }
+
+  /** `advice` tells the author how to narrow a figure that came out too wide to read. */
+  finish(advice = 'raccourcissez les textes'): Drawing {
+    const labels = this.parts.filter((part) => typeof part !== 'string');
+    const placed = placeLabels(labels, this.obstacles);
+    const body = this.parts.map((part) =>
+      typeof part === 'string' ? part : this.drawLabel(part, placed.get(part)),
+    );
+    const inked = [
+      ...this.extent,
+      ...[...placed].flatMap(([{ block }, { at }]) => corners(boxAround(at, block))),
+    ];
+    const bounds = grow(boundsOf(inked), (WIDTH - INNER_WIDTH) / 2);
+    const width = Math.max(WIDTH, Math.round(sizeOf(bounds).width));
+    const height = Math.ceil(sizeOf(bounds).height) + 4;
+    const viewBox = [
+      Math.round((bounds.left + bounds.right - width) / 2),
+      Math.round(bounds.top) - 2,
+      width,
+      height,
+    ].join(' ');
+
+    const warnings = [...this.warnings, ...collisions([...placed])];
+    const smallest = (Math.min(...labels.map(({ block }) => block.size)) * PHONE_WIDTH) / width;
+    if (smallest < SMALLEST_LEGIBLE) {
+      warnings.push(
+        `La figure est trop large : sur un téléphone, son texte ne mesurerait que ${Math.floor(smallest)} px au lieu de 11 ; ${advice}.`,
+      );
+    }
+    const svg = element(
+      'svg',
+      { xmlns: 'http://www.w3.org/2000/svg', viewBox, width, height },
+      body.join(''),
+    );
+    return { svg, width, height, warnings };
+  }
+
+  private drawLabel({ block, spots }: Label, placement?: Placement): string {
+    if (!placement) return '';
+    const halo = placement.crossesLine || (this.busyBackground && spots.length > 1);
+    const tie = placement.tie ? stroke(placement.tie, { color: shade('muted'), width: 0.8 }) : '';
+    return group([tie, writeText(block, placement.at, halo)]);
+  }
+}

@@ -1,0 +1,49 @@
+// The keys of a map.
+import { z } from 'zod';
+import { captioned, commonKeys, coordinates, flag, list, text } from '../spec';
+
+const position = coordinates.refine(
+  ([longitude, latitude]) => Math.abs(longitude) <= 360 && Math.abs(latitude) <= 90,
+  'écrivez [longitude, latitude], la latitude entre -90 et 90.',
+);
+const route = (least: number) => z.array(position).min(least).max(300);
+const longitude = z.number().min(-360).max(360);
+const latitude = z.number().min(-90).max(90);
+const feature = { ...captioned, categorie: text.optional() };
+const size = z.literal([1, 2, 3]).default(1);
+const line = { points: route(2), pointilles: flag, taille: size, ...feature };
+
+export const mapSpec = z.strictObject({
+  ...commonKeys,
+  fond: z.enum(['france', 'europe', 'monde']).default('monde'),
+  cadre: z
+    .strictObject({ ouest: longitude, est: longitude, sud: latitude, nord: latitude })
+    .refine(
+      ({ ouest, est, sud, nord }) => sud < nord && ouest !== est,
+      '« sud » doit être plus petit que « nord », et « ouest » différent de « est ».',
+    )
+    .optional(),
+  frontieres: z.boolean().default(true),
+  zones: list(
+    z
+      .strictObject({ pays: list(z.string()), points: route(3).optional(), mer: flag, ...feature })
+      .refine(
+        ({ pays, points }) => pays.length > 0 || points,
+        'donnez des « pays » ou les « points » d’un contour.',
+      ),
+  ),
+  lieux: list(
+    z.strictObject({
+      en: position,
+      symbole: z.enum(['rond', 'carre', 'triangle', 'etoile']).default('rond'),
+      taille: size,
+      ...feature,
+    }),
+  ),
+  fleches: list(z.strictObject({ ...line, double: flag })),
+  lignes: list(z.strictObject(line)),
+  textes: list(z.strictObject({ ...feature, en: position, texte: text })),
+  source: text.optional(),
+});
+
+export type MapFigure = z.output<typeof mapSpec>;
