@@ -7,6 +7,7 @@ export const FIGURE_COLORS = {
   tint: { light: '#EDF1F8', dark: '#263149' },
   paper: { light: '#FFFFFF', dark: '#172138' },
   land: { light: '#FAF8F2', dark: '#2F394E' },
+  abroad: { light: '#E9E8E4', dark: '#232C40' },
   sea: { light: '#D8E9F8', dark: '#101C33' },
   blue: { light: '#3B6FE8', dark: '#6C97F7' },
   blueText: { light: '#2456C9', dark: '#9BB9FF' },

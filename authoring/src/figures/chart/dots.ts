@@ -1,7 +1,7 @@
 // Line charts and scatter plots.
 import { AXIS_PEN, level, titleBelow } from '../drawing/axes';
 import { HUES } from '../drawing/palette';
-import { clipSegment, sum, type Point, type Segment } from '../drawing/plane';
+import { clipSegment, meanOf, pairs, sum, type Point, type Segment } from '../drawing/plane';
 import { INNER_WIDTH, type Sheet } from '../drawing/Sheet';
 import { tickValues } from '../drawing/ticks';
 import {
@@ -16,10 +16,7 @@ import type { Chart } from './chartSpec';
 
 /** Two points of the least-squares line. */
 export function leastSquares(points: Point[]): Segment {
-  const [meanX, meanY] = [
-    sum(points.map(([x]) => x)) / points.length,
-    sum(points.map(([, y]) => y)) / points.length,
-  ];
+  const [meanX, meanY] = meanOf(points);
   const slope =
     sum(points.map(([x, y]) => (x - meanX) * (y - meanY))) / sum(points.map(([x]) => (x - meanX) ** 2));
   return [
@@ -39,7 +36,8 @@ function drawAbscissas(sheet: Sheet, chart: Chart, left: number): number[] {
   if (x.domain()[0] !== 0) x.range([left + 12, INNER_WIDTH - 15]);
   const whole = numbers.every(Number.isInteger) && !chart.x.pas;
   const round = tickValues(x, chart.x.pas, ['x'], 45).filter((value) => !whole || Number.isInteger(value));
-  const few = chart.forme === 'lignes' && numbers.length <= 8 && !chart.x.pas;
+  const few =
+    chart.forme === 'lignes' && !chart.x.pas && pairs(numbers).every(([a, b]) => Math.abs(x(b) - x(a)) >= 35);
   drawNumberAxis(sheet, x, few ? numbers.toSorted((a, b) => a - b) : round);
   return numbers.map((value) => x(value));
 }

@@ -1,8 +1,8 @@
 // Draws a diagram of nodes and links, wrapping its texts ever tighter until it fits a phone.
 import { HUES, shade } from '../drawing/palette';
-import { centerOf, corners, steps, type Point } from '../drawing/plane';
+import { along, centerOf, corners, meanOf, pairs, steps } from '../drawing/plane';
 import { INNER_WIDTH, Sheet, type Drawing } from '../drawing/Sheet';
-import { alongside } from '../drawing/spots';
+import { afar, alongside, shunning } from '../drawing/spots';
 import type { Pen } from '../drawing/strokes';
 import { rectangle } from '../drawing/svg';
 import { FigureError } from '../FigureError';
@@ -36,8 +36,9 @@ function chooseLayout(arrange: Arrange, source: Diagram): Fitted {
   if (source.disposition === 'cycle' || source.disposition === 'reseau') {
     if (source.groups.length)
       throw new FigureError('Les groupes demandent une disposition verticale ou horizontale.', ['groupes']);
-    const layOut = source.disposition === 'cycle' ? onRing : asNetwork;
-    return fit(source, (diagram) => layOut(arrange, diagram), TEXT_WIDTHS.slice(2));
+    const layOut =
+      source.disposition === 'cycle' ? onRing : (diagram: SizedDiagram) => asNetwork(arrange, diagram);
+    return fit(source, layOut, TEXT_WIDTHS.slice(2));
   }
   const sideways = source.disposition === 'horizontale';
   const asked = fit(source, (diagram) => inRanks(arrange, diagram, sideways));
@@ -75,22 +76,24 @@ function drawGroups(sheet: Sheet, { diagram, layout }: Fitted): void {
   });
 }
 
-function drawLink(
-  sheet: Sheet,
-  { arrow, block }: SizedDiagram['links'][number],
-  { line, label }: Layout['links'][number],
-  inside: Point,
-): void {
-  if (!line.length) return;
-  sheet.line(line, { color: shade('muted'), width: 1.4, ...PENS[arrow] });
-  sheet.label(block, [
+function drawLink(sheet: Sheet, { diagram: { nodes, links }, layout }: Fitted, index: number): void {
+  const [link, route] = [links[index], layout.links[index]];
+  if (!link || !route?.line.length || [link.from, link.to].some((end) => nodes[end]?.shape === 'vide'))
+    return;
+  const { line, label } = route;
+  sheet.line(line, { color: shade('muted'), width: 1.4, ...PENS[link.arrow] });
+  const fan = layout.links
+    .filter((_, other) => links[other]?.from === link.from)
+    .flatMap((other) => other.line.slice(-1));
+  const spots = [
     ...(label ? [{ at: label, cost: 3 }] : []),
-    ...alongside(line, block, undefined, inside),
-  ]);
+    ...alongside(line, link.block, undefined, meanOf(fan.length > 1 ? fan : layout.nodes)),
+    ...afar(along(line, 0.5).at, link.block),
+  ];
+  // A label close to another link could be read as that link's.
+  const rivals = layout.links.filter((other) => other !== route).flatMap((other) => pairs(other.line));
+  sheet.label(link.block, shunning(spots, link.block, rivals, 10));
 }
-
-const meanOf = (points: Point[]) =>
-  points.reduce<Point>(([x, y], [u, v]) => [x + u / points.length, y + v / points.length], [0, 0]);
 
 export async function drawDiagram(spec: unknown): Promise<Drawing> {
   const source = parseDiagram(spec);
@@ -104,14 +107,8 @@ export async function drawDiagram(spec: unknown): Promise<Drawing> {
   nodes.forEach((node, index) => {
     drawNode(sheet, node, layout.nodes[index] ?? [0, 0]);
     // A link is drawn as soon as both of its ends are, which is how a teacher builds a diagram.
-    links.forEach((link, rank) => {
-      const route = layout.links[rank];
-      const absent = [link.from, link.to].some((end) => nodes[end]?.shape === 'vide');
-      if (!route || absent || Math.max(link.from, link.to) !== index) return;
-      const fan = links.flatMap(({ from }, other) =>
-        from === link.from ? (layout.links[other]?.line.slice(-1) ?? []) : [],
-      );
-      drawLink(sheet, link, route, meanOf(fan.length > 1 ? fan : layout.nodes));
+    links.forEach(({ from, to }, rank) => {
+      if (Math.max(from, to) === index) drawLink(sheet, fitted, rank);
     });
   });
   sheet.keepLabelsInWidth();

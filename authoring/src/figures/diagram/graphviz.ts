@@ -11,15 +11,7 @@ export interface Layout extends Size {
   groups: (Box | undefined)[];
 }
 type Attributes = NonNullable<Graph['graphAttributes']>;
-export interface Request {
-  engine: 'dot' | 'neato' | 'nop';
-  attributes: Attributes;
-  positions?: Point[];
-  /** Whether link labels get room of their own. */
-  labelled?: boolean;
-  linkAttributes?: Attributes;
-}
-export type Arrange = (diagram: SizedDiagram, request: Request) => Layout;
+export type Arrange = (diagram: SizedDiagram, engine: 'dot' | 'neato', attributes?: Attributes) => Layout;
 
 export const POINTS_PER_INCH = 72;
 
@@ -42,25 +34,24 @@ const blank = ({ width, height }: Size): Attributes =>
       }
     : {};
 
-function describe({ nodes, links, groups }: SizedDiagram, request: Request): Graph {
+function describe({ nodes, links, groups }: SizedDiagram, graphAttributes: Attributes): Graph {
   return {
-    graphAttributes: request.attributes,
+    graphAttributes,
     nodeAttributes: { fixedsize: true, label: '' },
-    edgeAttributes: { dir: 'none', ...request.linkAttributes },
+    edgeAttributes: { dir: 'none' },
     nodes: nodes.map(({ shape, width, height }, index) => {
-      const at = request.positions?.[index];
       const outline =
         shape === 'losange' ? 'diamond' : shape === 'boite' || shape === 'texte' ? 'box' : 'ellipse';
       const size = { width: width / POINTS_PER_INCH, height: height / POINTS_PER_INCH };
       return {
         name: `n${index}`,
-        attributes: { shape: outline, ...size, ...(at && { pos: `${at[0]},${-at[1]}` }) },
+        attributes: { shape: outline, ...size },
       };
     }),
     edges: links.map(({ from, to, block }, index) => ({
       tail: `n${from}`,
       head: `n${to}`,
-      attributes: { id: `e${index}`, ...(request.labelled && blank(block)) },
+      attributes: { id: `e${index}`, ...blank(block) },
     })),
     subgraphs: groups.map(({ members, block }, index) => ({
       name: `cluster${index}`,
@@ -70,12 +61,12 @@ function describe({ nodes, links, groups }: SizedDiagram, request: Request): Gra
   };
 }
 
-let engine: Promise<Viz> | undefined;
+let loading: Promise<Viz> | undefined;
 
 export async function loadGraphviz(): Promise<Arrange> {
-  const viz = await (engine ??= instance());
-  return (diagram, request) => {
-    const output = viz.renderString(describe(diagram, request), { engine: request.engine, format: 'json0' });
+  const viz = await (loading ??= instance());
+  return (diagram, engine, attributes = {}) => {
+    const output = viz.renderString(describe(diagram, attributes), { engine, format: 'json0' });
     const { bb, objects, edges } = answer.parse(JSON.parse(output));
     const named = (name: string) => objects.find((object) => object.name === name);
     return {

@@ -14,33 +14,16 @@ import {
 } from '../drawing/plane';
 import { INNER_WIDTH } from '../drawing/Sheet';
 import { POINTS_PER_INCH, type Arrange, type Layout } from './graphviz';
-import type { SizedDiagram } from './nodes';
-
-const SHORT_LABEL = 56;
-
-const widestLabel = ({ links }: SizedDiagram) => Math.max(0, ...links.map(({ block }) => block.width));
-
-export const isTree = ({ nodes, links }: Pick<SizedDiagram, 'nodes' | 'links'>) =>
-  links.length < nodes.length && new Set(links.map(({ to }) => to)).size === links.length;
+import { widestLabel, type SizedDiagram } from './nodes';
+import { routeLinks } from './routes';
+import { asTree } from './tree';
 
 export function inRanks(arrange: Arrange, diagram: SizedDiagram, sideways: boolean): Layout {
-  const label = widestLabel(diagram);
-  // The branches of a tree are straight, and short labels such as probabilities sit along them.
-  const branches = isTree(diagram) && !diagram.groups.length && label <= SHORT_LABEL;
-  const labelled = label > 0 && !branches;
-  const bare = diagram.nodes.every(({ shape }) => shape !== 'boite');
-  const [across, down] = diagram.tight ? [8, 24] : [bare ? 20 : 14, sideways && bare ? 56 : 30];
-  const between =
-    label && branches ? Math.max(down + 16, sideways ? label + (diagram.tight ? 20 : 44) : 0) : down;
-  const attributes = {
-    rankdir: sideways ? 'LR' : 'TB',
-    nodesep: (sideways ? Math.max(14, across) : across) / POINTS_PER_INCH,
-    ranksep: between / POINTS_PER_INCH,
-    splines: branches ? 'line' : 'spline',
-    ...(isTree(diagram) && !diagram.groups.length && { ordering: 'out' }),
-  };
-  const linkAttributes = branches && sideways ? { tailport: 'e', headport: 'w' } : undefined;
-  return arrange(diagram, { engine: 'dot', attributes, labelled, linkAttributes });
+  const [across, down] = diagram.tight ? [8, 24] : [14, 30];
+  const spacing = { nodesep: across / POINTS_PER_INCH, ranksep: down / POINTS_PER_INCH };
+  return (
+    asTree(diagram, sideways) ?? arrange(diagram, 'dot', { rankdir: sideways ? 'LR' : 'TB', ...spacing })
+  );
 }
 
 /** Scales a sketch up until links have room, growing only downwards once the width is used. */
@@ -66,28 +49,29 @@ function spread(diagram: SizedDiagram, sketch: Point[]): Point[] | undefined {
   return undefined;
 }
 
-function pinned(arrange: Arrange, diagram: SizedDiagram, sketches: Point[][]): Layout {
+/** The sketch that comes out the least tall. */
+function mostCompact(diagram: SizedDiagram, sketches: Point[][]): Point[] {
   const heightOf = (points: Point[]) => sizeOf(boundsOf(points)).height;
   const [best] = sketches
     .map((sketch) => spread(diagram, sketch))
     .filter((found) => found !== undefined)
     .sort((a, b) => heightOf(a) - heightOf(b));
-  const positions = best ?? sketches[0]?.map(([x, y]): Point => [x * INNER_WIDTH, y * INNER_WIDTH]);
-  return arrange(diagram, { engine: 'nop', attributes: { splines: true, nodesep: 0.35 }, positions });
+  return best ?? (sketches[0] ?? []).map(([x, y]) => [x * INNER_WIDTH, y * INNER_WIDTH]);
 }
 
-export function onRing(arrange: Arrange, diagram: SizedDiagram): Layout {
+export function onRing(diagram: SizedDiagram): Layout {
   const { length } = diagram.nodes;
-  return pinned(arrange, diagram, [
-    diagram.nodes.map((_, index) => move([0, 0], UP + (2 * Math.PI * index) / length, 1)),
-  ]);
+  const ring = (start: number) =>
+    diagram.nodes.map((_, index) => move([0, 0], start + (2 * Math.PI * index) / length, 1));
+  return routeLinks(diagram, mostCompact(diagram, (length === 2 ? [UP, Math.PI] : [UP]).map(ring)), true);
 }
 
 export function asNetwork(arrange: Arrange, diagram: SizedDiagram): Layout {
-  const { nodes } = arrange(diagram, { engine: 'neato', attributes: {} });
+  if (diagram.nodes.length <= 2) return onRing(diagram);
+  const { nodes } = arrange(diagram, 'neato');
   const { width, height } = sizeOf(boundsOf(nodes));
   const radius = Math.max(width, height, 1) / 2;
   const turned = (angle: number) =>
     nodes.map((at) => move([0, 0], heading([0, 0], at) + angle, distance([0, 0], at) / radius));
-  return pinned(arrange, diagram, steps(0, Math.PI, 12).map(turned));
+  return routeLinks(diagram, mostCompact(diagram, steps(0, Math.PI, 12).map(turned)), false);
 }

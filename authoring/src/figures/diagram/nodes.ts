@@ -59,6 +59,8 @@ export function sizeDiagram(diagram: Diagram, maxWidth: number) {
 
 export type SizedDiagram = ReturnType<typeof sizeDiagram>;
 
+export const widestLabel = ({ links }: SizedDiagram) => Math.max(0, ...links.map(({ block }) => block.width));
+
 export function drawNode(sheet: Sheet, node: SizedDiagram['nodes'][number], at: Point): void {
   if (node.shape === 'vide') return;
   if (node.shape === 'point') {

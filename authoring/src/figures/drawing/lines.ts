@@ -1,7 +1,19 @@
 // Smooths, thins and crops lines, which stay lists of points so that labels can avoid them.
 import { line, type CurveFactory } from 'd3-shape';
 import simplify from 'simplify-js';
-import { between, clipSegment, distance, pairs, steps, type Box, type Point } from './plane';
+import {
+  between,
+  clipSegment,
+  distance,
+  heading,
+  move,
+  pairs,
+  QUARTER_TURN,
+  steps,
+  type Box,
+  type Point,
+  type Segment,
+} from './plane';
 
 /** Drops the points that move a line by less than `tolerance`. */
 export const thin = (points: Point[], tolerance = 0.1): Point[] =>
@@ -15,7 +27,19 @@ function bezierAt(controls: Point[], share: number): Point {
   return inner.length ? bezierAt(inner, share) : (controls[0] ?? [0, 0]);
 }
 
-export const bezier = (controls: Point[]) => steps(0, 1, 16).map((share) => bezierAt(controls, share));
+export const bezier = (controls: Point[], count = 16) =>
+  steps(0, 1, count).map((share) => bezierAt(controls, share));
+
+/** A segment whose middle is pushed to the traveller's left by a share of its length. */
+export const bowed = ([from, to]: Segment, bow: number, count?: number) =>
+  bezier(
+    [from, move(between(from, to), heading(from, to) - QUARTER_TURN, bow * distance(from, to)), to],
+    count,
+  );
+
+/** Adds points until they are at most one unit apart. */
+export const densify = (points: Point[]) =>
+  pairs(points).flatMap((segment) => bezier(segment, Math.ceil(distance(...segment))));
 
 /** Follows a chain of cubic curves: a start, then three control points a curve. */
 export function followCubics(controls: Point[]): Point[] {

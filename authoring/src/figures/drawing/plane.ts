@@ -27,6 +27,10 @@ export const between = (a: Point, b: Point, share = 0.5): Point => [
   a[1] + (b[1] - a[1]) * share,
 ];
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+export const meanOf = (points: Point[]): Point => [
+  sum(points.map(([x]) => x)) / points.length,
+  sum(points.map(([, y]) => y)) / points.length,
+];
 export const clamp = (value: number, min: number, max: number) => Math.min(max, Math.max(min, value));
 
 /** `count + 1` evenly spaced numbers, both ends included. */

@@ -1,5 +1,18 @@
 // The places where a label may stand, each with how much worse it is than the ideal one.
-import { along, clamp, distance, move, QUARTER_TURN, type Box, type Point, type Size } from './plane';
+import {
+  along,
+  boxAround,
+  clamp,
+  clipSegment,
+  distance,
+  grow,
+  move,
+  QUARTER_TURN,
+  type Box,
+  type Point,
+  type Segment,
+  type Size,
+} from './plane';
 
 export interface Spot {
   at: Point;
@@ -42,6 +55,15 @@ export function near(point: Point, reach = 14): Spot[] {
     }));
   return [{ at: point, cost: 0 }, ...[0.3, 0.65, 1].flatMap((share) => ring(reach * share))];
 }
+
+/** Makes dearer the spots within `clearance` of a rival, to which a reader could attach the label. */
+export const shunning = (spots: Spot[], size: Size, rivals: Segment[], clearance: number): Spot[] =>
+  spots.map((spot) => {
+    const reach = grow(boxAround(spot.at, size), clearance);
+    return !spot.leader && rivals.some((rival) => clipSegment(rival, reach))
+      ? { ...spot, cost: spot.cost + 22 }
+      : spot;
+  });
 
 const MIDDLE_FIRST = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 export const END_FIRST = [0.92, 0.84, 0.76, 0.08, 0.68, 0.16, 0.6, 0.25, 0.5, 0.4, 0.32];

@@ -107,7 +107,7 @@ export function writeText(block: TextBlock, [centerX, centerY]: Point, halo = fa
       y,
       'font-family': 'Inter',
       'font-size': runSize(run, size),
-      'font-weight': block.bold ? 700 : undefined,
+      'font-weight': block.bold ? 700 : 400,
       'text-anchor': anchor,
     };
     const content = escapeXml(run.text.replace(/^ /, '\u00a0'));

@@ -1,31 +1,18 @@
 // Draws a map: ground and zones, lines, arrows, places, names, then the legend of their categories.
-import { curveCatmullRom } from 'd3-shape';
 import { level } from '../drawing/axes';
 import { drawLegend, drawSource, swatch, type LegendEntry } from '../drawing/legend';
-import { bezier, crop, smooth, thin } from '../drawing/lines';
 import { HUES, withColors, type ColorName } from '../drawing/palette';
-import {
-  along,
-  between,
-  boundsOf,
-  contains,
-  distance,
-  grow,
-  heading,
-  move,
-  QUARTER_TURN,
-  steps,
-  type Point,
-} from '../drawing/plane';
+import { along, boundsOf, contains, grow, type Point, type Segment } from '../drawing/plane';
 import { Sheet, type Drawing } from '../drawing/Sheet';
-import { afar, alongside, around, near, nearestOn, type Spot } from '../drawing/spots';
+import { afar, alongside, around, near, nearestOn, shunning, type Spot } from '../drawing/spots';
 import { stroke, type Pen } from '../drawing/strokes';
 import { measure, SMALL_TEXT, writeText, type TextBlock } from '../drawing/text';
 import { parseSpec } from '../spec';
 import { drawGround, outlineZone, ZONE_OPACITY } from './ground';
 import { mapSpec } from './mapSpec';
+import { routeLines } from './routeLines';
 import { arrowPen, linePen, placeRadius, placeSign } from './symbols';
-import { viewportOf, type Viewport } from './viewport';
+import { viewportOf } from './viewport';
 
 interface Feature {
   texte?: string;
@@ -60,17 +47,6 @@ function legendOf<T extends Feature>(
         feature.categorie && feature === features.find((other) => other.categorie === feature.categorie),
     )
     .map((feature) => ({ text: feature.categorie ?? '', symbol: (center) => symbol(feature, center) }));
-}
-
-/** Between two points, a flow bows gently and a line keeps its bearing, as a tropic does. */
-function routeLine({ project }: Viewport, positions: Point[], bowed: boolean): Point[] {
-  const [start, end, ...others] = positions;
-  if (!start || !end || others.length) return smooth(positions.map(project), curveCatmullRom);
-  if (!bowed) return thin(steps(0, 1, 24).map((share) => project(between(start, end, share))));
-  const [from, to] = [project(start), project(end)];
-  return thin(
-    bezier([from, move(between(from, to), heading(from, to) - QUARTER_TURN, distance(from, to) * 0.14), to]),
-  );
 }
 
 const sampleLine = (pen: Pen, [x, y]: Point) =>
@@ -120,7 +96,7 @@ export function drawMap(source: unknown): Drawing {
   const zones = colorByCategory(figure.zones, 'bleu').map((zone, index) =>
     outlineZone(viewport, zone, index),
   );
-  drawGround(sheet, viewport, zones, figure.frontieres);
+  drawGround(sheet, viewport, zones, figure);
   const routes = {
     lignes: colorByCategory(figure.lignes, 'bleu'),
     fleches: colorByCategory(figure.fleches, 'rouge'),
@@ -137,7 +113,7 @@ export function drawMap(source: unknown): Drawing {
     ['fleches', arrowPen],
   ] as const) {
     routes[key].forEach((route, index) => {
-      const stretches = crop(routeLine(viewport, route.points, key === 'fleches'), grow(box, -3));
+      const stretches = routeLines(viewport, route.points, key === 'fleches');
       if (!stretches.length) return warnOutside(key, index);
       for (const line of stretches) sheet.line(line, penOf(route));
       names.push([
@@ -153,11 +129,11 @@ export function drawMap(source: unknown): Drawing {
     const [at, radius] = [project(place.en), placeRadius(place)];
     if (!contains(box, at)) return warnOutside('lieux', index);
     sheet.solid(placeSign(place, at), grow(boundsOf([at]), radius - 0.5));
-    names.push([
-      place.texte,
-      'noir',
-      (block) => [...around(at, block, -0.3, radius + 3.5), ...afar(at, block)],
-    ]);
+    const rivals = places
+      .filter((other) => other !== place)
+      .map(({ en }): Segment => [project(en), project(en)]);
+    const spots = (block: TextBlock) => [...around(at, block, -0.3, radius + 3.5), ...afar(at, block)];
+    names.push([place.texte, 'noir', (block) => shunning(spots(block), block, rivals, radius + 3)]);
   });
   figure.textes.forEach(({ en, texte, couleur = 'gris' }, index) => {
     if (contains(grow(box, 25), project(en))) names.push([texte, couleur, over(project(en))]);

@@ -1,8 +1,18 @@
 // The ground of a map: land, coloured zones, sea and borders.
 import { polygonArea, polygonCentroid } from 'd3-polygon';
-import { thin } from '../drawing/lines';
+import { bezier, densify, thin } from '../drawing/lines';
 import { HUES, shade, type ColorName } from '../drawing/palette';
-import { arcPoints, between, centerOf, contains, corners, pairs, steps, type Point } from '../drawing/plane';
+import {
+  arcPoints,
+  between,
+  boundsOf,
+  centerOf,
+  contains,
+  corners,
+  distance,
+  sizeOf,
+  type Point,
+} from '../drawing/plane';
 import type { Sheet } from '../drawing/Sheet';
 import { nearestOn } from '../drawing/spots';
 import { strokeAll } from '../drawing/strokes';
@@ -33,12 +43,22 @@ function countryRings({ atlas, outline, project, box }: Viewport, code: string, 
     .map((center) => thin(arcPoints(center, [2, 2], 0, 2 * Math.PI)));
 }
 
+/** Rounds the corners of a hand-given outline, which is only approximate, and closes it. */
+function soften(ring: Point[]): Point[] {
+  const { width, height } = sizeOf(boundsOf(ring));
+  const cut = (corner: Point, towards = corner) =>
+    between(corner, towards, Math.min(0.3, Math.min(width, height) / 7 / (distance(corner, towards) || 1)));
+  const soft = ring.flatMap((corner, index) =>
+    bezier([cut(corner, ring.at(index - 1)), corner, cut(corner, ring[(index + 1) % ring.length])], 4),
+  );
+  return [...soft, ...soft.slice(0, 1)];
+}
+
 export function outlineZone(viewport: Viewport, zone: Zone, index: number) {
   const rings = zone.pays.flatMap((code) => countryRings(viewport, code, index));
   if (zone.points) {
     // Long sides follow parallels and meridians, as their author pictures them.
-    const sides = pairs([...zone.points, ...zone.points.slice(0, 1)]);
-    const dense = sides.flatMap(([a, b]) => steps(0, 1, 24).map((share) => between(a, b, share)));
+    const dense = densify(soften(zone.points));
     rings.push(
       thin(
         dense.map((position) => nearestOn(viewport.box, viewport.project(position))),
@@ -54,9 +74,9 @@ export function outlineZone(viewport: Viewport, zone: Zone, index: number) {
 
 export function drawGround(
   sheet: Sheet,
-  { box, land, borders }: Viewport,
+  { box, land, borders, atlas, outline }: Viewport,
   zones: ReturnType<typeof outlineZone>[],
-  withBorders: boolean,
+  { fond, frontieres }: MapFigure,
 ): void {
   const paint = ({ rings, couleur, mer }: (typeof zones)[number]) =>
     strokeAll(rings, {
@@ -77,10 +97,11 @@ export function drawGround(
     'stroke-width': 0.5,
     'stroke-linejoin': 'round',
   });
-  const frontiers = withBorders ? strokeAll(borders, { color: shade('rule'), width: 0.5 }) : '';
-  sheet.add(
-    group([rectangle(box, { fill: shade('land') }), ...zones.filter(landOnly).map(paint), sea, frontiers]),
-    corners(box),
-  );
+  const france = fond === 'france' && frontieres ? outline(atlas.countries.get('FRA') ?? []) : [];
+  const soil =
+    rectangle(box, { fill: shade(france.length ? 'abroad' : 'land') }) +
+    strokeAll(france, { closed: true, fill: shade('land'), width: 0 });
+  const frontiers = frontieres ? strokeAll(borders, { color: shade('rule'), width: 0.5 }) : '';
+  sheet.add(group([soil, ...zones.filter(landOnly).map(paint), sea, frontiers]), corners(box));
   for (const zone of zones) if (!landOnly(zone)) sheet.add(paint(zone));
 }

@@ -91,7 +91,7 @@ export function drawTimeline(source: unknown): Drawing {
       period: undefined,
       ...measureRow(writeMoment(date), texte, couleur, INNER_WIDTH - left, 1),
     })),
-  ].sort((a, b) => a.year - b.year);
+  ].sort((a, b) => a.year - b.year || Number(!!a.period) - Number(!!b.period));
   const room = Math.max(170, sum(rows.map(({ height }) => height)) * 1.1);
   y.range([DATE_LINE, room - 30]);
 
