@@ -1,4 +1,4 @@
-// Metro turns an imported font into an asset reference, and adds an imported style sheet to the page.
+// Metro turns an imported font into an asset reference.
 declare module '*.ttf' {
   const asset: number;
   export default asset;
@@ -11,4 +11,3 @@ declare module '*.woff2' {
   const asset: string;
   export default asset;
 }
-declare module '*.css';

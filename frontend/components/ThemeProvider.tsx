@@ -1,7 +1,6 @@
 // Gives the app and Paper one theme, following the system, the window and the pupil's reading comfort.
 import { isLoaded, loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useEffect, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
@@ -13,20 +12,9 @@ import { SCALE, WIDE_WINDOW } from '../constants/layout';
 import { toPaperTheme } from '../constants/paperTheme';
 import { buildTheme } from '../constants/theme';
 import { DYSLEXIC } from '../constants/typography';
+import { usePageSettings } from '../hooks/usePageSettings';
+import { useComfort } from '../hooks/useSettings';
 import { ThemeContext } from '../hooks/useTheme';
-
-interface Comfort {
-  textSize: 'normal' | 'large' | 'larger';
-  wideSpacing: boolean;
-  dyslexicFont: boolean;
-  theme: 'system' | 'light' | 'dark';
-}
-const DEFAULT_COMFORT: Comfort = {
-  textSize: 'normal',
-  wideSpacing: false,
-  dyslexicFont: false,
-  theme: 'system',
-};
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, color, size }) => <Ionicons aria-hidden name={name as IconName} color={color} size={size} />,
@@ -45,13 +33,8 @@ function useDyslexicFont(wanted: boolean): boolean {
   return wanted && loaded;
 }
 
-export function ThemeProvider({
-  comfort = DEFAULT_COMFORT,
-  children,
-}: {
-  comfort?: Comfort;
-  children: ReactNode;
-}) {
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const comfort = useComfort();
   const { textSize, wideSpacing } = comfort;
   const { width } = useWindowDimensions();
   const system = useColorScheme();
@@ -67,9 +50,7 @@ export function ThemeProvider({
   );
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
 
-  useEffect(() => {
-    void setBackgroundColorAsync(theme.colors.page);
-  }, [theme.colors.page]);
+  usePageSettings(theme);
 
   return (
     <ThemeContext value={theme}>

@@ -19,7 +19,6 @@ export const LIGHT_COLORS = {
   muted: '#5B6B8A',
   primary: '#3B6FE8',
   onPrimary: '#FFFFFF',
-  primaryDeep: '#2A55BF',
   bar: 'rgba(255, 255, 255, 0.98)',
   shadow: 'rgba(12, 28, 60, 0.08)',
   deepShadow: 'rgba(12, 28, 60, 0.16)',

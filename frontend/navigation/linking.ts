@@ -1,10 +1,13 @@
 // The address of every screen. They are French, which keeps them clear of the API's routes.
-import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { createURL, getLinkingURL } from 'expo-linking';
 import { LESSON_TABS, type RootParams } from './routes';
 
+const ROOT_URL = createURL('');
+const WAY_IN = ['Welcome', 'ProfilePicker', 'ProfileForm', 'NotFound'];
+
 export const linking: LinkingOptions<RootParams> = {
-  prefixes: [createURL('/')],
+  prefixes: [ROOT_URL],
   // The return from the sign-in page belongs to expo-auth-session.
   filter: (url) => !/[?&]state=/.test(url),
   config: {
@@ -37,3 +40,9 @@ export const linking: LinkingOptions<RootParams> = {
     },
   },
 };
+
+/** Where the address that opened the app leads, unless that is only a step on the way in. */
+export function launchDestination() {
+  const state = getStateFromPath(getLinkingURL()?.slice(ROOT_URL.length) ?? '', linking.config);
+  return state?.routes.some(({ name }) => WAY_IN.includes(name)) ? undefined : state;
+}

@@ -1,0 +1,44 @@
+// The days left before the next paper of the brevet or the bac, over how much of the year is done.
+import { standing, type Countdown, type Lesson } from '@pupitre/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useSummary } from '../../hooks/useStudy';
+import { makeStyles } from '../../hooks/useTheme';
+import { Card } from '../Card';
+import { IconTile } from '../IconTile';
+import { LessonsDoneBar } from '../progress/LessonsDoneBar';
+import { Text } from '../Text';
+
+export function CountdownCard({
+  countdown: { exam, paper, days },
+  lessons,
+}: {
+  countdown: Countdown;
+  lessons: Lesson[];
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const summary = useSummary();
+  const name = t(`home.${paper.date === exam.date ? exam.id : 'nextPaper'}`);
+  return (
+    <Card testID="countdown">
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <Text variant="heading" level={2}>
+            {days === 0 ? t('home.examToday', { name }) : t('home.examIn', { name, count: days })}
+          </Text>
+          <Text variant="caption">{`${paper.title} · ${format.day(paper.date)}`}</Text>
+        </View>
+        <IconTile icon="calendar-outline" />
+      </View>
+      <LessonsDoneBar standing={standing(summary, lessons)} />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: space.xxs },
+}));

@@ -1,0 +1,75 @@
+// The benefits, the four plans and the button that buys one. A purchase that does not go through leaves the paywall.
+import type { PlanMonths } from '@pupitre/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBusy } from '../../hooks/useBusy';
+import { useDevice } from '../../hooks/useDevice';
+import { useFormat } from '../../hooks/useFormat';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useRestore } from '../../hooks/useRestore';
+import { usePlans } from '../../hooks/useSubscription';
+import { showBanner } from '../../stores/bannerStore';
+import { haptics } from '../../utils/haptics';
+import { Awaited } from '../Awaited';
+import { Button } from '../Button';
+import { Note } from '../Note';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { Benefits } from './Benefits';
+import { PlanCards } from './PlanCards';
+
+export function Offer({ header }: { header: ReactNode }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { subscription } = useDevice();
+  const plans = usePlans();
+  const { restoring, restore } = useRestore();
+  const [buying, during] = useBusy();
+  // The smallest commitment is the one chosen for the family until they choose.
+  const [months, setMonths] = useState<PlanMonths>(1);
+  const plan = plans.data?.find(({ planMonths }) => planMonths === months);
+
+  const buy = async () => {
+    const result = await during(subscription.purchase(months));
+    if (result === 'premium') return haptics.success();
+    showBanner(
+      t(`subscription.${result}`),
+      result === 'cancelled' || result === 'pending' ? 'primary' : 'danger',
+    );
+    if (navigation.isFocused()) goBack();
+  };
+
+  const footer = plan && (
+    <>
+      <Text centered variant="caption">
+        {t('paywall.terms', { count: months, price: format.price(plan.price, plan.currency) })}
+      </Text>
+      <Button label={t('paywall.buy')} loading={buying} onPress={buy} />
+    </>
+  );
+  return (
+    <Screen narrow header={header} footer={footer}>
+      <Benefits />
+      {subscription.canPurchase ? (
+        <Awaited resource={plans}>
+          {(offered) => <PlanCards plans={offered} chosen={months} onChoose={setMonths} />}
+        </Awaited>
+      ) : (
+        <Note tone="accent" message={t('subscription.noStore')} />
+      )}
+      <Button
+        compact
+        variant="text"
+        label={t('subscription.restore')}
+        loading={restoring}
+        onPress={restore}
+      />
+      <Text centered variant="caption">
+        {t('paywall.smallPrint')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+// A lesson in its chapter: a tick once done, an icon for each part, and a lock on the premium ones.
+import { isLessonDone, weakness, type Lesson, type LessonSummary } from '@pupitre/core';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { makeStyles } from '../../hooks/useTheme';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+const PARTS = [
+  { key: 'video', field: 'videoPath', icon: 'play-circle-outline', paid: true },
+  { key: 'course', field: 'courseSheetPath', icon: 'document-text-outline', paid: false },
+  { key: 'revision', field: 'revisionSheetPath', icon: 'flash-outline', paid: true },
+  { key: 'quiz', field: 'quizPoolId', icon: 'help-circle-outline', paid: false },
+  { key: 'exercises', field: 'exerciseSetId', icon: 'extension-puzzle-outline', paid: false },
+] as const;
+
+interface Props {
+  lesson: Lesson;
+  studied: LessonSummary | undefined;
+  premium: boolean;
+  offline: boolean;
+}
+
+export const LessonRow = memo(function LessonRow({ lesson, studied, premium, offline }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  return (
+    <Tappable
+      onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
+      style={styles.row}
+      testID={`lesson-${lesson.id}`}
+    >
+      {isLessonDone(studied) ? (
+        <Icon name="checkmark-circle" size="large" color="success" label={t('chapters.done')} />
+      ) : (
+        <Icon name="ellipse-outline" size="large" />
+      )}
+      <View style={styles.words}>
+        <Text variant="row">{lesson.title}</Text>
+        <View style={styles.parts}>
+          {PARTS.filter(({ field }) => lesson[field]).map(({ key, icon, paid }) => {
+            const locked = paid && !premium;
+            return (
+              <View key={key} style={[styles.part, locked && styles.locked]}>
+                <Icon
+                  name={icon}
+                  size="small"
+                  color={locked ? 'accent' : 'muted'}
+                  label={t(`chapters.parts.${key}`)}
+                />
+                {locked && <Icon name="lock-closed" size="tiny" color="accent" label={t('common.locked')} />}
+              </View>
+            );
+          })}
+          {offline && (
+            <View style={styles.part}>
+              <Icon name="cloud-done" size="small" color="success" label={t('chapters.offline')} />
+            </View>
+          )}
+        </View>
+      </View>
+      {studied?.quiz ? (
+        <Badge
+          tone={weakness(studied)?.source === 'quiz' ? 'accent' : 'neutral'}
+          label={format.percent(studied.quiz.bestPct)}
+        />
+      ) : (
+        <Icon name="chevron-forward" size="small" />
+      )}
+    </Tappable>
+  );
+});
+
+const useStyles = makeStyles(({ tones, radius, size, space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.between,
+    paddingHorizontal: space.card,
+    paddingVertical: space.md,
+    outlineOffset: -size.focusRing,
+  },
+  words: { flex: 1, gap: space.xs },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xxs },
+  part: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xxs,
+    borderRadius: radius.small,
+  },
+  locked: { backgroundColor: tones.accent.tint },
+}));

@@ -1,0 +1,32 @@
+// Writes dates, prices, sizes and scores the way the app's language does.
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+const KILO = 1000;
+
+export function useFormat() {
+  const { t, i18n } = useTranslation();
+  const locale = i18n.language === 'en' ? 'en-GB' : 'fr-FR';
+
+  return useMemo(() => {
+    const date = (time: Date, options: Intl.DateTimeFormatOptions) => {
+      const written = time.toLocaleDateString(locale, { day: 'numeric', month: 'long', ...options });
+      return locale === 'fr-FR' ? written.replace(/\b1 /, '1er ') : written;
+    };
+    return {
+      date: (time: string) => date(new Date(time), { year: 'numeric' }),
+      /** A calendar day, written YYYY-MM-DD, with its weekday. */
+      day: (day: string) => date(new Date(`${day}T12:00:00`), { weekday: 'long' }),
+      price: (amount: number, currency: string) =>
+        amount.toLocaleString(locale, { style: 'currency', currency }),
+      percent: (value: number | null) =>
+        value === null ? '–' : t('common.percent', { value: Math.round(value) }),
+      bytes: (bytes: number) =>
+        bytes < KILO * KILO
+          ? t('common.kilobytes', { value: Math.ceil(bytes / KILO) })
+          : t('common.megabytes', {
+              value: (bytes / KILO / KILO).toLocaleString(locale, { maximumFractionDigits: 1 }),
+            }),
+    };
+  }, [locale, t]);
+}

@@ -1,0 +1,55 @@
+// The stack. Which screens exist follows from who is signed in and which profile is active.
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CrashGuard } from '../components/CrashGuard';
+import { useActiveProfile } from '../hooks/useProfiles';
+import { useSignedIn } from '../hooks/useSession';
+import { useTheme } from '../hooks/useTheme';
+import { ChapterListScreen } from '../screens/ChapterListScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { NotFoundScreen } from '../screens/NotFoundScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { ProfileFormScreen } from '../screens/ProfileFormScreen';
+import { ProfilePickerScreen } from '../screens/ProfilePickerScreen';
+import { ReadingComfortScreen } from '../screens/ReadingComfortScreen';
+import { StorageScreen } from '../screens/StorageScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { RailLayout } from './RailLayout';
+import type { RootParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+export function RootNavigator() {
+  const { reducedMotion } = useTheme();
+  const signedIn = useSignedIn();
+  const profile = useActiveProfile();
+
+  return (
+    <Stack.Navigator
+      layout={(props) => <RailLayout {...props} />}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+    >
+      {/* The keys close one pupil's screens when another takes over. */}
+      {signedIn && profile && (
+        <Stack.Group navigationKey={profile.id}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="ChapterList" component={ChapterListScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="ReadingComfort" component={ReadingComfortScreen} />
+          <Stack.Screen name="Storage" component={StorageScreen} />
+          <Stack.Screen name="NotFound" component={NotFoundScreen} />
+        </Stack.Group>
+      )}
+      {signedIn ? (
+        <Stack.Group navigationKey={profile?.id ?? 'family'}>
+          <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+          <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </Stack.Group>
+      ) : (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,25 @@
+// The four tabs.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { AccountScreen } from '../screens/AccountScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { ProgressScreen } from '../screens/ProgressScreen';
+import { SubjectsScreen } from '../screens/SubjectsScreen';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Subjects" component={SubjectsScreen} />
+      <Tabs.Screen name="Progress" component={ProgressScreen} />
+      <Tabs.Screen name="Account" component={AccountScreen} />
+    </Tabs.Navigator>
+  );
+}

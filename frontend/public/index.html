@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: light-dark(#f0f4fa, #0b1324);
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 3px solid var(--focus-ring, Highlight);
+        outline-offset: 2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Pupitre a besoin de JavaScript. Active-le dans ton navigateur, puis recharge la page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

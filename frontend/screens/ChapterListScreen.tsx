@@ -1,0 +1,50 @@
+// A subject's chapters and their lessons.
+import { standing } from '@pupitre/core';
+import { useTranslation } from 'react-i18next';
+import { Awaited } from '../components/Awaited';
+import { DetailHeader } from '../components/DetailHeader';
+import { IconTile } from '../components/IconTile';
+import { Screen } from '../components/Screen';
+import { EmptyState } from '../components/StateView';
+import { ChapterCard } from '../components/subjects/ChapterCard';
+import { subjectLook } from '../constants/subjects';
+import { useCatalogue } from '../hooks/useContent';
+import { useSummary } from '../hooks/useStudy';
+import type { ScreenProps } from '../navigation/routes';
+import { lessonsOf } from '../utils/lessonsOf';
+
+export function ChapterListScreen({ route, navigation }: ScreenProps<'ChapterList'>) {
+  const { t } = useTranslation();
+  const catalogue = useCatalogue();
+  const subject = catalogue.data?.subjects.find(({ id }) => id === route.params.subjectId);
+  const { done, total } = standing(useSummary(), subject ? lessonsOf(subject) : []);
+
+  return (
+    <Screen
+      header={
+        <DetailHeader
+          title={subject?.name ?? t('screens.ChapterList')}
+          subtitle={subject && t('chapters.doneOf', { count: done, total })}
+          trailing={subject && <IconTile {...subjectLook(subject.id)} />}
+        />
+      }
+    >
+      <Awaited resource={catalogue}>
+        {() =>
+          subject?.chapters.map((chapter, index) => (
+            <ChapterCard key={chapter.id} chapter={chapter} number={index + 1} />
+          )) ?? (
+            <EmptyState
+              icon="library-outline"
+              title={t('chapters.unknown')}
+              action={{
+                label: t('chapters.seeSubjects'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Subjects' }),
+              }}
+            />
+          )
+        }
+      </Awaited>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+// Home: a greeting and one obvious next step, then the exam, what needs work, and the subjects.
+import { examCountdown } from '@pupitre/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../components/Avatar';
+import { Awaited } from '../components/Awaited';
+import { CountdownCard } from '../components/home/CountdownCard';
+import { NextStep } from '../components/home/NextStep';
+import { SubjectShortcuts } from '../components/home/SubjectShortcuts';
+import { WorkOnThese } from '../components/home/WorkOnThese';
+import { PageHeader } from '../components/PageHeader';
+import { Screen } from '../components/Screen';
+import { Tappable } from '../components/Tappable';
+import { useActiveProfile } from '../hooks/useProfiles';
+import { useProgramme } from '../hooks/useProgramme';
+import { makeStyles } from '../hooks/useTheme';
+import { useToday } from '../hooks/useToday';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const profile = useActiveProfile();
+  const programme = useProgramme();
+  const today = useToday();
+  if (!profile) return null;
+
+  return (
+    <Screen>
+      <PageHeader
+        title={t('home.greeting', { name: profile.name })}
+        subtitle={t(`grades.${profile.grade}`)}
+        trailing={
+          <Tappable
+            aria-label={t('account.switchProfile')}
+            onPress={() => navigation.navigate('ProfilePicker')}
+            style={styles.avatar}
+          >
+            <Avatar name={profile.name} color={profile.avatarColor} />
+          </Tappable>
+        }
+      />
+      <Awaited resource={programme}>
+        {({ subjects, lessons, exams }) => {
+          const countdown = examCountdown(exams, profile.grade, today);
+          return (
+            <>
+              <NextStep lessons={lessons} />
+              {countdown && <CountdownCard countdown={countdown} lessons={lessons} />}
+              <WorkOnThese lessons={lessons} />
+              <SubjectShortcuts subjects={subjects} />
+            </>
+          );
+        }}
+      </Awaited>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ radius, shadow }) => ({
+  avatar: { borderRadius: radius.pill, boxShadow: shadow.card },
+}));

@@ -1,0 +1,60 @@
+// Where the pupil stands: overall, then subject by subject.
+import { standing } from '@pupitre/core';
+import { useTranslation } from 'react-i18next';
+import { Awaited } from '../components/Awaited';
+import { Note } from '../components/Note';
+import { PageHeader } from '../components/PageHeader';
+import { SubjectProgress } from '../components/progress/SubjectProgress';
+import { Screen } from '../components/Screen';
+import { LoadingState } from '../components/StateView';
+import { StatRow, StatTile } from '../components/StatTile';
+import { NoSubjects } from '../components/subjects/NoSubjects';
+import { useOnline } from '../hooks/useConnection';
+import { useFormat } from '../hooks/useFormat';
+import { useProgramme } from '../hooks/useProgramme';
+import { useHistoryLoaded, useSummary } from '../hooks/useStudy';
+
+export function ProgressScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const programme = useProgramme();
+  const summary = useSummary();
+  const historyLoaded = useHistoryLoaded();
+  const online = useOnline();
+
+  return (
+    <Screen>
+      <PageHeader title={t('screens.Progress')} subtitle={t('progress.subtitle')} />
+      <Awaited resource={programme}>
+        {({ subjects, lessons }) => {
+          if (online && !historyLoaded) return <LoadingState />;
+          if (subjects.length === 0) return <NoSubjects />;
+          const { done, averagePct } = standing(summary, lessons);
+          return (
+            <>
+              <StatRow>
+                <StatTile
+                  testID="lessons-done"
+                  value={String(done)}
+                  label={t('progress.done', { count: done })}
+                />
+                <StatTile
+                  testID="quiz-average"
+                  value={format.percent(averagePct)}
+                  label={t('progress.average')}
+                />
+              </StatRow>
+              {!historyLoaded && (
+                <Note tone="accent" icon="cloud-offline-outline" message={t('progress.partial')} />
+              )}
+              {historyLoaded && done === 0 && <Note message={t('progress.howTo')} />}
+              {subjects.map((subject) => (
+                <SubjectProgress key={subject.id} subject={subject} />
+              ))}
+            </>
+          );
+        }}
+      </Awaited>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+// Every subject of the pupil's grade. Their specialities, when they have named some, come first.
+import { standing, type Subject } from '@pupitre/core';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Awaited } from '../components/Awaited';
+import { Badge } from '../components/Badge';
+import { MenuCard } from '../components/MenuCard';
+import { MenuRow } from '../components/MenuRow';
+import { PageHeader } from '../components/PageHeader';
+import { Screen } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { NoSubjects } from '../components/subjects/NoSubjects';
+import { subjectLook } from '../constants/subjects';
+import { useActiveProfile } from '../hooks/useProfiles';
+import { useProgramme } from '../hooks/useProgramme';
+import { useSummary } from '../hooks/useStudy';
+import { lessonsOf } from '../utils/lessonsOf';
+
+const GROUPS = ['mine', 'common', 'specialities'] as const;
+
+export function SubjectsScreen() {
+  const { t } = useTranslation();
+  const profile = useActiveProfile();
+  const programme = useProgramme();
+  if (!profile) return null;
+
+  const groupOf = ({ id, speciality }: Subject) =>
+    !speciality ? 'common' : profile.specialities.includes(id) ? 'mine' : 'specialities';
+  return (
+    <Screen>
+      <PageHeader title={t('screens.Subjects')} subtitle={t(`grades.${profile.grade}`)} />
+      <Awaited resource={programme}>
+        {({ subjects }) =>
+          subjects.length === 0 ? (
+            <NoSubjects />
+          ) : (
+            GROUPS.map((group) => {
+              const members = subjects.filter((subject) => groupOf(subject) === group);
+              return (
+                members.length > 0 && (
+                  <Fragment key={group}>
+                    {members.length < subjects.length && <SectionTitle title={t(`subjects.${group}`)} />}
+                    <MenuCard>
+                      {members.map((subject) => (
+                        <SubjectRow key={subject.id} subject={subject} />
+                      ))}
+                    </MenuCard>
+                  </Fragment>
+                )
+              );
+            })
+          )
+        }
+      </Awaited>
+    </Screen>
+  );
+}
+
+function SubjectRow({ subject }: { subject: Subject }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { done, total } = standing(useSummary(), lessonsOf(subject));
+  return (
+    <MenuRow
+      {...subjectLook(subject.id)}
+      label={subject.name}
+      caption={`${t('subjects.chapters', { count: subject.chapters.length })} · ${t('subjects.lessons', { count: total })}`}
+      trailing={done > 0 && <Badge tone="success" icon="checkmark" label={String(done)} />}
+      onPress={() => navigation.navigate('ChapterList', { subjectId: subject.id })}
+    />
+  );
+}
