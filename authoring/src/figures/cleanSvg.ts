@@ -56,7 +56,7 @@ export function cleanSvg(source: string): { svg: string; width: number; height: 
         frame = viewBox
           .trim()
           .split(/[\s,]+/)
-          .map(parseFloat);
+          .map((length) => Number(length.replace(/px$/, '')));
         const size = { viewBox: frame.join(' '), width: String(frame[2]), height: String(frame[3]) };
         return { tagName, attribs: { xmlns: 'http://www.w3.org/2000/svg', ...attribs, ...size } };
       },

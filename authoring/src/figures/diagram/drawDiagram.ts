@@ -92,7 +92,7 @@ function drawLink(sheet: Sheet, { diagram: { nodes, links }, layout }: Fitted, i
   ];
   // A label close to another link could be read as that link's.
   const rivals = layout.links.filter((other) => other !== route).flatMap((other) => pairs(other.line));
-  sheet.label(link.block, shunning(spots, link.block, rivals, 10));
+  sheet.label(link.block, shunning(spots, link.block, rivals, label ? 4 : 10));
 }
 
 export async function drawDiagram(spec: unknown): Promise<Drawing> {

@@ -28,6 +28,7 @@ const BASELINE_SHIFT = { sub: 0.24, sup: -0.36, vec: 0, bar: 0 };
 const ALIGNMENT = { start: 0, middle: 0.5, end: 1 };
 
 const { resolve } = createRequire(import.meta.url);
+// One alias a face: under a shared one, Skia would draw all the text of an SVG in the last face.
 for (const face of ['400Regular', '700Bold']) {
   GlobalFonts.registerFromPath(
     resolve(`@expo-google-fonts/inter/${face}/Inter_${face}.ttf`),

@@ -58,7 +58,7 @@ export function outlineZone(viewport: Viewport, zone: Zone, index: number) {
   const rings = zone.pays.flatMap((code) => countryRings(viewport, code, index));
   if (zone.points) {
     // Long sides follow parallels and meridians, as their author pictures them.
-    const dense = densify(soften(zone.points));
+    const dense = densify(soften(zone.points.map(viewport.confine)));
     rings.push(
       thin(
         dense.map((position) => nearestOn(viewport.box, viewport.project(position))),

@@ -2,13 +2,13 @@
 import { curveCatmullRom } from 'd3-shape';
 import { bowed, crop, densify, smooth, thin } from '../drawing/lines';
 import { distance, grow, pairs, type Point } from '../drawing/plane';
-import type { Viewport } from './viewport';
+import { nearestTurn, type Viewport } from './viewport';
 
 /** Shifts longitudes by whole turns, so that each leg goes the short way round the globe. */
 function unwrap(positions: Point[]): Point[] {
   let previous = positions[0]?.[0] ?? 0;
   return positions.map(([longitude, latitude]) => {
-    previous = longitude - 360 * Math.round((longitude - previous) / 360);
+    previous = nearestTurn(longitude, previous);
     return [previous, latitude];
   });
 }

@@ -1,7 +1,7 @@
 // Projects the region that a map shows, and thins its outlines to what the eye can see.
 import { geoAzimuthalEqualArea, geoNaturalEarth1, geoPath, type GeoProjection } from 'd3-geo';
 import { thin } from '../drawing/lines';
-import { boundsOf, grow, overlapArea, sizeOf, steps, type Box, type Point } from '../drawing/plane';
+import { boundsOf, clamp, grow, overlapArea, sizeOf, steps, type Box, type Point } from '../drawing/plane';
 import { INNER_WIDTH } from '../drawing/Sheet';
 import { loadAtlas, type Atlas, type Piece } from './atlas';
 import type { MapFigure } from './mapSpec';
@@ -13,6 +13,8 @@ export interface Viewport {
   land: Point[][];
   borders: Point[][];
   project: (position: Point) => Point;
+  /** Keeps a position on this side of the meridian where the map is cut, so that no zone wraps round. */
+  confine: (position: Point) => Point;
   outline: (pieces: Piece[]) => Point[][];
 }
 
@@ -23,6 +25,10 @@ const FRAMES: Record<MapFigure['fond'], Frame> = {
 };
 const MAX_HEIGHT = 380;
 const CACHED_VIEWS = 40;
+
+/** The same meridian, written within half a turn of another. */
+export const nearestTurn = (longitude: number, other: number) =>
+  longitude - 360 * Math.round((longitude - other) / 360);
 
 const lattice = ({ left, right, top, bottom }: Box) =>
   steps(left, right, 12).flatMap((x) => steps(top, bottom, 12).map((y): Point => [x, y]));
@@ -69,7 +75,20 @@ function createViewport({ ouest, est, sud, nord }: Frame): Viewport {
   const outline = (pieces: Piece[]) => trace(projection, nearby(pieces));
   const atlas = loadAtlas(span > 75 ? '110m' : '50m');
   const project = (position: Point) => projection(position) ?? position;
-  return { box, atlas, project, outline, land: outline(atlas.land), borders: outline(atlas.borders) };
+  const overPacific = degrees.right > 180 || ouest < -180;
+  const confine = ([longitude, latitude]: Point): Point => {
+    const near = overPacific && Math.abs(longitude) !== 180 ? nearestTurn(longitude, meridian) : longitude;
+    return [clamp(near, meridian - 179.9, meridian + 179.9), latitude];
+  };
+  return {
+    box,
+    atlas,
+    project,
+    confine,
+    outline,
+    land: outline(atlas.land),
+    borders: outline(atlas.borders),
+  };
 }
 
 const viewports = new Map<string, Viewport>();

@@ -114,7 +114,9 @@ export function drawTimeline(source: unknown): Drawing {
     room,
   )) {
     const { heading, body, hue, period, top, padding } = row;
-    const [start, end] = [y(row.year), top + padding + heading.height / 2];
+    // A period is tied a little below its start, clear of an event of the same date.
+    const start = y(row.year) + (period ? Math.min(8, (y(period.to) - y(period.from)) / 2) : 0);
+    const end = top + padding + heading.height / 2;
     const bend = axis + LEADER_WIDTH * 0.6;
     const leader = thin(
       bezier([
@@ -129,11 +131,11 @@ export function drawTimeline(source: unknown): Drawing {
       const band = {
         left: right - LANE_WIDTH + 2,
         right,
-        top: start,
-        bottom: Math.max(start + 2, y(period.to) - 1),
+        top: y(period.from),
+        bottom: Math.max(y(period.from) + 2, y(period.to) - 1),
       };
       const card = { left, right: INNER_WIDTH, top, bottom: top + row.height - ROW_GAP };
-      const tie: Point[] = [[right - 3, start + 0.5], ...leader];
+      const tie: Point[] = [[right - 3, start], ...leader];
       sheet.add(
         group([
           rectangle(band, { rx: 2, fill: hue.line }),
