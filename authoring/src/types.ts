@@ -51,6 +51,20 @@ export interface CompiledLesson {
   video: VideoSource | null;
 }
 
+export interface CompileResult {
+  file: string;
+  lesson: CompiledLesson | null;
+  problems: Problem[];
+}
+
+/** A result with what a strict check also needs. */
+export interface Compilation extends CompileResult {
+  /** What only a strict check refuses. */
+  warnings: Problem[];
+  /** The line of each `#` heading, by its name in lower case and without accents. */
+  sectionLines: Record<string, number>;
+}
+
 export interface OutlineLesson {
   title: string;
   file: string;

@@ -1,0 +1,32 @@
+// Finds the drawings, videos and captions that a lesson names, which must stay inside the content folder.
+import { existsSync, realpathSync } from 'node:fs';
+import path from 'node:path';
+import { AuthorError } from '../problems';
+
+export const SUBJECTS_FILE = 'subjects.yaml';
+const FILE_NAME = /(?<![\w./-])[\w./-]+\.(?:svg|mp4|vtt)\b/g;
+
+export const fileNamesIn = (source: string): string[] =>
+  /\.(svg|mp4|vtt)/.test(source) ? (source.match(FILE_NAME) ?? []) : [];
+
+/** Null for a draft kept outside any content folder. */
+export function contentDirOf(lessonFile: string): string | null {
+  const dir = path.resolve(lessonFile, '../../..');
+  return existsSync(path.join(dir, SUBJECTS_FILE)) ? dir : null;
+}
+
+export function namedFile(lessonFile: string, name: string, extension: string): string {
+  if (fileNamesIn(name)[0] !== name || !name.endsWith(extension)) {
+    throw new AuthorError(
+      `« ${name} » : nommez un fichier ${extension} rangé près de la leçon, sans espace ni accent.`,
+    );
+  }
+  const file = path.resolve(lessonFile, '..', name);
+  const root = realpathSync(contentDirOf(lessonFile) ?? path.dirname(lessonFile));
+  if (!existsSync(file) || !realpathSync(file).startsWith(root + path.sep)) {
+    throw new AuthorError(
+      `« ${name} » est introuvable dans le dossier des leçons : copiez-le près de la leçon.`,
+    );
+  }
+  return file;
+}

@@ -1,0 +1,31 @@
+// Reads an author's file, however their editor or spreadsheet saved it.
+import { readFileSync, statSync } from 'node:fs';
+import iconv from 'iconv-lite';
+import jschardet from 'jschardet';
+import { AuthorError } from '../problems';
+
+export const MAX_TEXT_BYTES = 500_000;
+const detectEncodings = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252'];
+
+export function readBytes(file: string, maxBytes: number): Buffer {
+  const stats = statSync(file, { throwIfNoEntry: false });
+  if (!stats?.isFile()) throw new AuthorError('Fichier introuvable : vérifiez son nom et son dossier.');
+  if (stats.size > maxBytes) {
+    const limit = maxBytes < 1e6 ? `${maxBytes / 1e3} ko` : `${maxBytes / 1e6} Mo`;
+    throw new AuthorError(`Ce fichier dépasse la limite de ${limit} : allégez-le ou découpez-le.`);
+  }
+  return readFileSync(file);
+}
+
+export function readText(file: string): string {
+  const bytes = readBytes(file, MAX_TEXT_BYTES);
+  if (!bytes.length) throw new AuthorError('Ce fichier est vide.');
+  const { encoding } = jschardet.detect(bytes, { detectEncodings, minimumThreshold: 0 });
+  const text = encoding && iconv.decode(bytes, encoding);
+  if (!text || /[\0-\x08\uFFFD]|Ã[©¨ª§]/.test(text)) {
+    throw new AuthorError(
+      'Ce fichier n’est pas du texte lisible (classeur, document Word ou accents abîmés) : enregistrez-le en texte ou en CSV, codé en UTF-8.',
+    );
+  }
+  return text.replace(/\r\n?/g, '\n').normalize('NFC');
+}

@@ -1,0 +1,48 @@
+// Evaluates a `Calcul` line: arithmetic and a list of functions, within a time limit.
+import { createContext, Script } from 'node:vm';
+import * as math from 'mathjs';
+import { AuthorError } from '../problems';
+
+const MAX_LENGTH = 500;
+const MAX_MILLISECONDS = 5000;
+const NODES = /^(Constant|Operator|Parenthesis|Symbol|Function|Array|Conditional)Node$/;
+const FUNCTIONS = new Set(
+  `abs sign sqrt cbrt nthRoot pow square cube exp log log2 log10 hypot round floor ceil fix mod gcd lcm
+  sin cos tan asin acos atan atan2 sinh cosh tanh factorial combinations permutations erf re im arg conj
+  min max sum prod mean median std variance quantileSeq count det dot cross norm distance number
+  bitAnd bitOr bitXor leftShift`.split(/\s+/),
+);
+
+function evaluate(expression: string): unknown {
+  const tree = math.parse(expression);
+  tree.traverse((node) => {
+    if (!NODES.test(node.type))
+      throw new AuthorError('Un « Calcul » est une seule expression, sans variable ni intervalle.');
+    if (math.isFunctionNode(node) && !FUNCTIONS.has(node.fn.name)) {
+      throw new AuthorError(
+        `« Calcul » ne connaît pas « ${node.fn.toString()} ». Fonctions permises : ${[...FUNCTIONS].join(', ')}.`,
+      );
+    }
+  });
+  return tree.evaluate();
+}
+
+// The script is there only for its timeout, which ends a calculation such as combinations(1e15, 1e14).
+const timed = new Script('run()');
+const context = createContext();
+
+export function calculate(expression: string): number {
+  if (expression.length > MAX_LENGTH)
+    throw new AuthorError(`Ce « Calcul » dépasse ${MAX_LENGTH} caractères.`);
+  let result: unknown;
+  try {
+    context.run = () => evaluate(expression);
+    result = timed.runInContext(context, { timeout: MAX_MILLISECONDS });
+  } catch (error) {
+    if (error instanceof AuthorError) throw error;
+  }
+  if (typeof result === 'number' && Number.isFinite(result)) return result;
+  throw new AuthorError(
+    'Ce « Calcul » ne donne pas un nombre : écrivez-le entre accents graves avec + - * / ^ et des points décimaux, comme `sqrt(2.5^2 + 6^2)`.',
+  );
+}

@@ -1,0 +1,91 @@
+// Draws a lesson's figures, and notes everything that `::voir` can show again.
+import { escapeRichText, type Assets, type Figure } from '@pupitre/core';
+import type { Code, Image, Nodes, Root, RootContent } from 'mdast';
+import { cleanSvg, drawFigure, FigureError } from '../figures';
+import { namedFile } from '../files/namedFile';
+import { readText } from '../files/readText';
+import { parseYaml } from '../files/readYaml';
+import { hashOf } from '../hash';
+import { descendants, lineOf } from '../markdown/parseMarkdown';
+import { AuthorError } from '../problems';
+import { typography } from '../typeset/typography';
+import type { Reading } from './reading';
+
+type NamedFigure = Figure & { id: string };
+
+async function fromYaml(node: Code, reading: Reading): Promise<NamedFigure | null> {
+  const yaml = parseYaml(node.value, lineOf(node), reading.report);
+  if (!yaml) return null;
+  try {
+    const { warnings, ...figure } = await drawFigure(yaml.data);
+    for (const warning of warnings) reading.warn(lineOf(node), `Figure « ${figure.id} » : ${warning}`);
+    return figure;
+  } catch (error) {
+    if (error instanceof FigureError) reading.report(yaml.lineOf(error.path), `Figure : ${error.message}`);
+    else
+      reading.report(
+        lineOf(node),
+        `Cette figure n’a pas pu être dessinée : vérifiez ses valeurs (${String(error)}).`,
+      );
+    return null;
+  }
+}
+
+function fromFile(node: Image, reading: Reading): NamedFigure | null {
+  const alt = node.alt?.trim() ?? '';
+  if (!alt)
+    reading.report(
+      lineOf(node),
+      'Cette figure n’a pas de texte alternatif (alt) : décrivez-la entre les crochets.',
+    );
+  try {
+    const drawing = cleanSvg(readText(namedFile(reading.file, node.url, '.svg')));
+    return {
+      id: `svg-${hashOf([node.url, alt, node.title].join())}`,
+      ...drawing,
+      alt,
+      ...(node.title && { caption: node.title }),
+    };
+  } catch (error) {
+    if (!(error instanceof AuthorError || error instanceof FigureError)) throw error;
+    reading.report(lineOf(node), error.message);
+    return null;
+  }
+}
+
+function idOf(node: Nodes): string | null | undefined {
+  if (node.type === 'containerDirective') return node.attributes?.id;
+  if (node.type !== 'code') return null;
+  // Read from the text, so that a figure with a mistake is not also reported at each `::voir`.
+  if (node.lang === 'figure') return /^id: *["']?([^\s"']+)/m.exec(node.value)?.[1];
+  return /(?:[{ ]#|\bid=["']?)([\w-]+)/.exec(`${node.lang} ${node.meta}`)?.[1];
+}
+
+export async function drawFigures(root: Root, reading: Reading): Promise<Assets['figures']> {
+  const figures: Assets['figures'] = {};
+  for (const node of descendants(root)) {
+    const name = idOf(node);
+    if (name && reading.targets.has(name)) {
+      reading.report(
+        lineOf(node),
+        `L’identifiant « ${name} » sert déjà : changez-le, ou écrivez « ::voir{#${name}} ».`,
+      );
+    } else if (name) reading.targets.set(name, node as RootContent);
+
+    const drawn =
+      node.type === 'image'
+        ? fromFile(node, reading)
+        : node.type === 'code' && node.lang === 'figure' && (await fromYaml(node, reading));
+    if (!drawn) continue;
+    const { id, svg, width, height, alt, caption } = drawn;
+    figures[id] = {
+      svg,
+      width,
+      height,
+      alt: typography(alt),
+      ...(caption && { caption: escapeRichText(typography(caption)) }),
+    };
+    reading.figureIds.set(node, id);
+  }
+  return figures;
+}
