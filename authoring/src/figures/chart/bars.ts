@@ -97,8 +97,7 @@ export function drawLyingBars(sheet: Sheet, chart: Chart): void {
 
 export function drawBars(sheet: Sheet, chart: Chart): void {
   const room = (INNER_WIDTH - 40) / chart.categories.length;
-  if (!chart.numbers && chart.categories.length < 12 && !namesFit(chart, room))
-    return drawLyingBars(sheet, chart);
+  if (!chart.numbers && !namesFit(chart, room)) return drawLyingBars(sheet, chart);
   const [bars, slots] = [barsOf(chart), slotsOf(chart)];
   const y = scaleOf(chart, bars, [PLOT_HEIGHT - (bars.some(({ to }) => to < 0) ? 12 : 0), 0]);
   const left = drawValueAxis(sheet, chart, y);

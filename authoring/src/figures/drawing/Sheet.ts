@@ -108,9 +108,12 @@ export class Sheet {
   finish(advice = 'raccourcissez les textes'): Drawing {
     const labels = this.parts.filter((part) => typeof part !== 'string');
     const placed = placeLabels(labels, this.obstacles);
-    const body = this.parts.map((part) =>
-      typeof part === 'string' ? part : this.drawLabel(part, placed.get(part)),
-    );
+    // A label that could not avoid a line is drawn last, so that its halo covers the line.
+    const isStruck = (part: string | Label) =>
+      Number(typeof part !== 'string' && placed.get(part)?.crossesLine === true);
+    const body = this.parts
+      .toSorted((a, b) => isStruck(a) - isStruck(b))
+      .map((part) => (typeof part === 'string' ? part : this.drawLabel(part, placed.get(part))));
     const inked = [
       ...this.extent,
       ...[...placed].flatMap(([{ block }, { at }]) => corners(boxAround(at, block))),

@@ -1,8 +1,8 @@
 // The grid and the arrowed axes of a coordinate system, and the titles of axes.
 import { shade } from './palette';
-import { boundsOf, clamp, corners, QUARTER_TURN, type Box, type Point } from './plane';
+import { boundsOf, clamp, corners, move, QUARTER_TURN, type Box, type Point } from './plane';
 import { INNER_WIDTH, type Sheet } from './Sheet';
-import { beside } from './spots';
+import { beside, type Spot } from './spots';
 import { strokeAll } from './strokes';
 import { measure, NOTE, SMALL_TEXT } from './text';
 import { numberTicks, type Scale } from './ticks';
@@ -48,6 +48,10 @@ export function drawGrid(sheet: Sheet, x: Axis, y: Axis): void {
   sheet.haloLabels();
 }
 
+/** A number may slide a little along its axis, out of the way of a curve. */
+const sliding = (at: Point, angle: number, reach: number): Spot[] =>
+  [0, -reach, reach].map((shift) => ({ at: move(at, angle, shift), cost: shift ? 30 : 0 }));
+
 export function drawAxes(sheet: Sheet, x: Axis, y: Axis): void {
   const box = plotBox(x, y);
   const [originX, originY] = originOf(x, y);
@@ -64,11 +68,12 @@ export function drawAxes(sheet: Sheet, x: Axis, y: Axis): void {
   for (const { value, block } of numberTicks(x.scale, x.ticks, 'width')) {
     const at = beside([x.scale(value), originY], QUARTER_TURN, 5, block);
     const onZero = sharedZero && (value === 0 || Math.abs(at[0] - originX + 7) < block.width / 2 + 5);
-    if (!onZero) sheet.write(block, at);
+    if (!onZero) sheet.label(block, sliding(at, 0, Math.min(9, block.width / 2 + 3)));
   }
   for (const { value, block } of numberTicks(y.scale, y.ticks, 'height')) {
     const at = beside([originX, y.scale(value)], Math.PI, 6, block);
-    if (!sharedZero || Math.abs(at[1] - originY - 11) > 11.5) sheet.write(block, at);
+    if (!sharedZero || Math.abs(at[1] - originY - 11) > 11.5)
+      sheet.label(block, sliding(at, QUARTER_TURN, 8));
   }
 }
 

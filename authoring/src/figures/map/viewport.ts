@@ -20,7 +20,7 @@ export interface Viewport {
 
 const FRAMES: Record<MapFigure['fond'], Frame> = {
   france: { ouest: -5.4, est: 9.9, sud: 41.2, nord: 51.3 },
-  europe: { ouest: -9, est: 35, sud: 34, nord: 68 },
+  europe: { ouest: -11, est: 38, sud: 34, nord: 70.5 },
   monde: { ouest: -168, est: 168, sud: -57, nord: 84 },
 };
 const MAX_HEIGHT = 380;
@@ -46,7 +46,7 @@ function trace(projection: GeoProjection, pieces: Piece[]): Point[][] {
   for (const { shape } of pieces) draw(shape);
   return lines
     .filter((line) => Math.max(...Object.values(sizeOf(boundsOf(line)))) > 1.3)
-    .map((line) => thin(line, 0.45));
+    .map((line) => thin(line, 0.6));
 }
 
 function createViewport({ ouest, est, sud, nord }: Frame): Viewport {
@@ -93,7 +93,10 @@ function createViewport({ ouest, est, sud, nord }: Frame): Viewport {
 
 const viewports = new Map<string, Viewport>();
 
-export function viewportOf({ fond, cadre = FRAMES[fond] }: MapFigure): Viewport {
+export function viewportOf({ fond, lieux, ...figure }: MapFigure): Viewport {
+  // The world is larger without the middle of the Pacific, which comes back when a place needs it.
+  const remote = fond === 'monde' && lieux.some(({ en: [longitude] }) => Math.abs(longitude) > 163);
+  const cadre = figure.cadre ?? { ...FRAMES[fond], ...(remote && { ouest: -180, est: 180 }) };
   const key = JSON.stringify(cadre);
   const viewport = viewports.get(key) ?? createViewport(cadre);
   if (viewports.size >= CACHED_VIEWS) viewports.clear();
