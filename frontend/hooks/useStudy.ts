@@ -1,0 +1,68 @@
+// A pupil's history and work under way, unsent work included. The pupil is the active one unless named.
+import type { QuizAttempt, StudySummary } from '@pupitre/core';
+import { useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { outcomeOf } from '../services/api';
+import { ready, statusOf } from '../services/contentReader';
+import type { StudyView } from '../services/history';
+import type { Resource, Source } from '../types/resource';
+import type { ExerciseDraft, QuizDraft } from '../types/study';
+import { useDevice } from './useDevice';
+import { useResource } from './useResource';
+
+const useProfileId = (named?: string): string =>
+  useStore(useDevice().profiles.store, ({ active }) => named ?? active?.id ?? '');
+
+function useView(named?: string): StudyView {
+  const { history } = useDevice();
+  const profileId = useProfileId(named);
+  return useSyncExternalStore(history.subscribe, () => history.view(profileId));
+}
+
+export const useSummary = (profileId?: string): StudySummary => useView(profileId).summary;
+
+/** False on a new device, until the server's history has arrived. */
+export function useHistoryLoaded(named?: string): boolean {
+  const profileId = useProfileId(named);
+  return useStore(useDevice().history.store, (histories) => histories[profileId]?.loaded ?? false);
+}
+
+/** Submitted attempts, newest first. */
+export function useRecentAttempts(lessonId?: string): QuizAttempt[] {
+  const { attempts } = useView();
+  return useMemo(
+    () => attempts.filter((attempt) => !lessonId || attempt.lessonId === lessonId),
+    [attempts, lessonId],
+  );
+}
+
+export function useAttempt(attemptId: string): Resource<QuizAttempt> {
+  const { history } = useDevice();
+  const profileId = useProfileId();
+  const held = useView().attempts.find(({ id }) => id === attemptId);
+  const source = useMemo<Source<QuizAttempt>>(
+    () => ({
+      peek: () => held,
+      async load() {
+        if (held) return ready(held);
+        const outcome = await outcomeOf(history.findAttempt(profileId, attemptId));
+        if (!outcome.ok) return { status: statusOf(outcome.reason) };
+        return outcome.value ? ready(outcome.value) : { status: 'missing' };
+      },
+    }),
+    [history, profileId, attemptId, held],
+  );
+  return useResource(source);
+}
+
+export function useQuizDraft(lessonId: string): QuizDraft | null {
+  const { quizzes } = useDevice();
+  const profileId = useProfileId();
+  return useStore(quizzes.store, () => quizzes.draftOf(lessonId, profileId));
+}
+
+export function useExerciseDraft(lessonId: string): ExerciseDraft | null {
+  const { exercises } = useDevice();
+  const profileId = useProfileId();
+  return useStore(exercises.store, () => exercises.draftOf(lessonId, profileId));
+}

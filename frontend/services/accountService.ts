@@ -1,0 +1,11 @@
+// The account's routes.
+import type { Account } from '@pupitre/core';
+import type { AxiosInstance } from 'axios';
+import { body } from './api';
+
+export const accountService = (api: AxiosInstance) => ({
+  get: () => api.get<Account>('/me').then(body),
+  exportAll: () => api.get<unknown>('/me/export').then(body),
+  requestDeletionCode: async (): Promise<void> => void (await api.post('/me/deletion-code', {})),
+  remove: async (code: string): Promise<void> => void (await api.delete('/me', { data: { code } })),
+});

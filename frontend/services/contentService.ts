@@ -1,0 +1,32 @@
+// The routes of the programme and its lessons.
+import type {
+  CataloguePage,
+  ExerciseSet,
+  Grade,
+  PlacedLesson,
+  Pool,
+  SearchResult,
+  Sheet,
+  Video,
+} from '@pupitre/core';
+import type { AxiosInstance } from 'axios';
+import { body } from './api';
+
+export const contentService = (api: AxiosInstance) => ({
+  cataloguePage: (grade: Grade, cursor?: string) =>
+    api.get<CataloguePage>('/catalogue', { params: { grade, cursor } }).then(body),
+  lesson: (id: string) => api.get<PlacedLesson>(`/lessons/${encodeURIComponent(id)}`).then(body),
+  sheet: (path: string) => api.get<Sheet>(path).then(body),
+  pdf: async (sheetPath: string) =>
+    new Uint8Array(body(await api.get<ArrayBuffer>(`${sheetPath}/pdf`, { responseType: 'arraybuffer' }))),
+  pool: (poolId: string, version?: string | null) =>
+    api.get<Pool>('/questions', { params: { poolId, version } }).then(body),
+  exerciseSet: (setId: string) => api.get<ExerciseSet>('/exercises', { params: { setId } }).then(body),
+  /** Null while the video is being rendered. */
+  async video(path: string): Promise<Video | null> {
+    const { status, data } = await api.get<Video>(path);
+    return status === 202 ? null : { ...data, url: api.getUri({ url: data.url }) };
+  },
+  search: async (q: string, grade?: Grade) =>
+    body(await api.get<{ results: SearchResult[] }>('/search', { params: { q, grade } })).results,
+});

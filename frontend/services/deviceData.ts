@@ -1,0 +1,104 @@
+// Builds the stores of one sign-in. The next sign-in gets new ones, so nothing passes from one account to another.
+import { createAccountStore } from '../stores/accountStore';
+import { createCacheStore } from '../stores/cacheStore';
+import { CATALOGUE_KEYS, createCatalogueStore } from '../stores/catalogueStore';
+import { createDownloadStore } from '../stores/downloadStore';
+import { createExerciseStore } from '../stores/exerciseStore';
+import { createHistoryStore } from '../stores/historyStore';
+import { createOutbox } from '../stores/outboxStore';
+import { createProfileStore } from '../stores/profileStore';
+import { createQuizStore } from '../stores/quizStore';
+import { createSettingsStore, type LanguageStore } from '../stores/settingsStore';
+import { createSubscriptionStore } from '../stores/subscriptionStore';
+import type { Outcome } from '../types/resource';
+import { createContentReader } from './contentReader';
+import { createFeedback } from './feedback';
+import { createLessonContent, partKey } from './lessonContent';
+import type { Scope } from './scope';
+import { createStudyRecorder } from './studyRecorder';
+import { createSyncEngine } from './syncEngine';
+
+export type DeviceData = ReturnType<typeof createDeviceData>;
+
+export function createDeviceData(scope: Scope, languageStore: LanguageStore, leave: () => Promise<void>) {
+  const outbox = createOutbox(scope);
+  const history = createHistoryStore(scope, outbox);
+  const profiles = createProfileStore(scope, forgetProfile);
+  const work = { outbox, history, profiles };
+  const sync = createSyncEngine(scope, { ...work, refreshOthers });
+  const quizzes = createQuizStore(scope, work);
+  const exercises = createExerciseStore(scope, work);
+  const feedback = createFeedback(scope, outbox);
+  const settings = createSettingsStore(scope, languageStore);
+  const account = createAccountStore(scope, { outbox, sendWaiting: sync.send, leave });
+
+  const cache = createCacheStore(scope, isNeeded);
+  const subscription = createSubscriptionStore(scope);
+  const reader = createContentReader(cache, subscription, feedback);
+  const catalogues = createCatalogueStore(scope, cache, reader);
+  const content = createLessonContent(scope, { cache, reader, catalogues, subscription });
+  const downloads = createDownloadStore(scope, cache, content, subscription);
+  const study = createStudyRecorder(scope, work, downloads.keepLesson);
+
+  function forgetProfile(profileId: string): void {
+    void outbox.remove((write) => write.profileId === profileId);
+    for (const store of [history, quizzes, exercises, settings]) void store.forgetProfile(profileId);
+  }
+
+  function refreshOthers(): Promise<Outcome<unknown>>[] {
+    // Every sibling's programme, so that any of them can take the tablet offline.
+    const grades = new Set(profiles.all().map(({ grade }) => grade));
+    return [account.refresh(), subscription.refresh(), ...[...grades].map(catalogues.refresh)];
+  }
+
+  function isNeeded(key: string): boolean {
+    return (
+      key.startsWith(CATALOGUE_KEYS) ||
+      quizzes.all().some(({ attempt }) => key === partKey('quiz', attempt.lessonId, attempt.poolVersion)) ||
+      exercises.all().some(({ lessonId, setVersion }) => key === partKey('exercises', lessonId, setVersion))
+    );
+  }
+
+  function tidyDrafts(): void {
+    quizzes.tidy();
+    exercises.tidy();
+  }
+  tidyDrafts();
+  history.store.subscribe(tidyDrafts);
+
+  profiles.store.subscribe(({ list = [], active }, before) => {
+    const isNew = list.some(
+      ({ id, grade }) => !before.list?.some((old) => old.id === id && old.grade === grade),
+    );
+    if (isNew || (active && active.id !== before.active?.id)) void sync.now();
+  });
+
+  return {
+    account,
+    cache,
+    catalogues,
+    content,
+    downloads,
+    exercises,
+    feedback,
+    history,
+    outbox,
+    profiles,
+    quizzes,
+    settings,
+    study,
+    subscription,
+    sync,
+    signedIn: scope.isOpen(),
+    connection: scope.connection,
+    baseUrl: scope.baseUrl,
+    newId: scope.newId,
+    /** The app has been launched, or has come back to the front. */
+    async wake(): Promise<void> {
+      if (!scope.isOpen()) return;
+      tidyDrafts();
+      subscription.tick();
+      await sync.now();
+    },
+  };
+}

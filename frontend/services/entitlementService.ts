@@ -1,0 +1,9 @@
+// The subscription's routes.
+import type { Entitlement } from '@pupitre/core';
+import type { AxiosInstance } from 'axios';
+import { body } from './api';
+
+export const entitlementService = (api: AxiosInstance) => ({
+  get: () => api.get<Entitlement>('/entitlement').then(body),
+  verify: (receipt: string) => api.post<Entitlement>('/entitlement/verify', { receipt }).then(body),
+});

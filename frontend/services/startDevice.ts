@@ -1,0 +1,75 @@
+// Starts the data layer on the real device: its storage, clock, network, banner and language.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { AppState, Platform } from 'react-native';
+import { deviceLanguage, i18n } from '../i18n';
+import { showBanner, type Banner } from '../stores/bannerStore';
+import type { Clock, DeviceParts, Notice } from '../types/device';
+import { tabProfile, watchOtherTabs } from './browserTabs';
+import { createDevice, type Device } from './device';
+import { saveFile } from './saveFile';
+
+export type AppParts = Pick<DeviceParts, 'api' | 'billing'>;
+
+const TONES: Record<Notice, Banner['tone']> = {
+  offline: 'primary',
+  saved: 'primary',
+  synced: 'success',
+  saveFailed: 'danger',
+  setAside: 'danger',
+  signedOut: 'primary',
+};
+
+const clock: Clock = {
+  now: () => Date.now(),
+  after(ms, task) {
+    const timer = setTimeout(task, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+export async function startDevice({ api, billing }: AppParts): Promise<Device> {
+  // On the web, the sign-in window comes back to the app, which hands its answer to the window that opened it.
+  maybeCompleteAuthSession();
+
+  const device = await createDevice({
+    api,
+    billing,
+    storage: AsyncStorage,
+    clock,
+    random: Math.random,
+    newId: () => randomUUID(),
+    platform: Platform.select({ ios: 'ios', android: 'android', default: 'web' }),
+    notify: (notice) => showBanner(i18n.t(`notices.${notice}`), TONES[notice]),
+    saveFile,
+    tabProfile,
+  });
+
+  const { languageStore } = device.store.getState().settings;
+  const applyLanguage = () => void i18n.changeLanguage(languageStore.getState().language ?? deviceLanguage());
+  applyLanguage();
+  languageStore.subscribe(applyLanguage);
+
+  const applyNetwork = ({ isConnected }: NetworkState) => device.setNetwork(isConnected !== false);
+  getNetworkStateAsync()
+    .then(applyNetwork)
+    .catch(() => device.setNetwork(true));
+
+  const listeners = [
+    addNetworkStateListener(applyNetwork),
+    AppState.addEventListener('change', (state) => {
+      if (state === 'active') void device.store.getState().wake();
+    }),
+    watchOtherTabs((key) => void device.changedElsewhere(key)),
+  ];
+
+  return {
+    ...device,
+    stop() {
+      device.stop();
+      for (const listener of listeners) listener?.remove();
+    },
+  };
+}

@@ -1,0 +1,90 @@
+// Records what a pupil opens, watches, practises and plans.
+import {
+  isVideoDone,
+  mergePlan,
+  mergeViewing,
+  type Lesson,
+  type PracticeRun,
+  type RevisionPlan,
+  type Viewing,
+} from '@pupitre/core';
+import type { HistoryStore } from '../stores/historyStore';
+import type { Outbox } from '../stores/outboxStore';
+import type { ProfileStore } from '../stores/profileStore';
+import type { Scope } from './scope';
+
+export interface StudyStores {
+  outbox: Outbox;
+  history: HistoryStore;
+  profiles: ProfileStore;
+}
+
+interface VideoPosition {
+  profileId: string;
+  lessonId: string;
+  positionSec: number;
+  videoSeconds: number;
+}
+
+export function createStudyRecorder(
+  scope: Scope,
+  { outbox, history, profiles }: StudyStores,
+  keepOffline: (lesson: Lesson) => Promise<unknown>,
+) {
+  function saveProgress(profileId: string | undefined, lessonId: string, change: Partial<Viewing>): void {
+    if (!profileId || !profiles.exists(profileId)) return;
+    const openings = Object.values(history.view(profileId).summary.lessons).flatMap(
+      ({ viewing }) => viewing?.lastOpenedAt ?? [],
+    );
+    const lastOpenedAt = scope.stamp(openings.sort().at(-1));
+    // A lesson's writes merge into one, except that a position already sent is not sent again as news.
+    const earlier = outbox.all().flatMap((write) => {
+      if (write.kind !== 'progress' || write.profileId !== profileId || write.lessonId !== lessonId)
+        return [];
+      return write.state === 'sent' && write.body.positionAt && !change.positionAt ? [] : write;
+    });
+    const fresh: Viewing = {
+      videoPositionSec: 0,
+      videoDone: false,
+      sheetOpened: false,
+      lastOpenedAt,
+      ...change,
+    };
+    const viewing = earlier.reduce((merged, { body }) => mergeViewing(merged, body), fresh);
+    void outbox.add(
+      { kind: 'progress', id: scope.newId(), profileId, lessonId, body: { ...viewing, profileId, lessonId } },
+      (write) => earlier.some(({ id }) => id === write.id),
+    );
+  }
+
+  return {
+    openLesson(lesson: Lesson): void {
+      saveProgress(profiles.active()?.id, lesson.id, {});
+      void keepOffline(lesson);
+    },
+    openSheet: (lessonId: string) => saveProgress(profiles.active()?.id, lessonId, { sheetOpened: true }),
+    saveVideoPosition({ profileId, lessonId, positionSec, videoSeconds }: VideoPosition): void {
+      if (!Number.isFinite(positionSec)) return;
+      saveProgress(profileId, lessonId, {
+        videoPositionSec: Math.max(0, Math.floor(positionSec)),
+        positionAt: scope.stamp(history.view(profileId).summary.lessons[lessonId]?.viewing?.positionAt),
+        videoDone: isVideoDone(positionSec, videoSeconds),
+      });
+    },
+    savePracticeRun(run: PracticeRun): void {
+      const { id, profileId } = run;
+      if (profiles.exists(profileId) && !history.isFinished(profileId, id))
+        void outbox.add({ kind: 'practiceRun', id, profileId, lessonId: null, body: run });
+    },
+    savePlan(plan: RevisionPlan): void {
+      const { profileId } = plan;
+      if (!profiles.exists(profileId)) return;
+      const known = history.view(profileId).summary.plans[plan.id];
+      const body = mergePlan(known, { ...plan, updatedAt: scope.stamp(known?.updatedAt) });
+      void outbox.add(
+        { kind: 'plan', id: scope.newId(), profileId, lessonId: null, body },
+        (write) => write.kind === 'plan' && write.body.id === plan.id,
+      );
+    },
+  };
+}

@@ -1,0 +1,167 @@
+// Sends the outbox and reads the change feeds, one round at a time, backing off while the server is out of reach.
+import { MINUTE_MS } from '@pupitre/core';
+import type { HistoryStore } from '../stores/historyStore';
+import { isCounted, isUsersWork, type Outbox } from '../stores/outboxStore';
+import type { ProfileStore } from '../stores/profileStore';
+import type { Outcome } from '../types/resource';
+import type { Write } from '../types/writes';
+import { isPassing, outcomeOf } from './api';
+import type { Scope } from './scope';
+import { workService } from './workService';
+
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = MINUTE_MS;
+
+interface Stores {
+  outbox: Outbox;
+  history: HistoryStore;
+  profiles: ProfileStore;
+  /** Renews all else that the device holds of the server. */
+  refreshOthers(): Promise<Outcome<unknown>>[];
+}
+
+const isSettled = (outcome: Outcome<unknown>) => outcome.ok || !isPassing(outcome.reason);
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;
+
+export function createSyncEngine(scope: Scope, { outbox, history, profiles, refreshOthers }: Stores) {
+  const service = workService(scope.api);
+  const failedTries = new Map<string, number>();
+  let running: Promise<void> | null = null;
+  let cancelRetry: (() => void) | null = null;
+  let roundWanted = false;
+  let refreshWanted = false;
+  let failedRounds = 0;
+  // What the pupil has been told of finished work that is still on the device.
+  let told: 'nothingToTell' | 'notYet' | 'saved' = 'nothingToTell';
+
+  async function send(write: Write): Promise<boolean> {
+    const outcome = await outcomeOf(service.send(write));
+    const drop = () => void outbox.remove(({ id }) => id === write.id);
+    if (outcome.ok) {
+      if (write.profileId) outbox.mark(write, 'sent');
+      else drop();
+    } else if (isPassing(outcome.reason)) failedTries.set(write.id, (failedTries.get(write.id) ?? 0) + 1);
+    else if (outcome.reason === 'profile_not_found' && write.profileId) profiles.forget(write.profileId);
+    else if (isUsersWork(write)) {
+      outbox.mark(write, 'setAside', outcome.reason);
+      if (isCounted(write)) scope.notify('setAside');
+      told = 'nothingToTell';
+    } else drop();
+    return isSettled(outcome);
+  }
+
+  /** Oldest first, but a write that keeps failing goes to the back, where it blocks no other. */
+  function nextWrite(): Write | undefined {
+    const tries = ({ id }: Write) => failedTries.get(id) ?? 0;
+    return outbox.waiting().sort((a, b) => tries(a) - tries(b) || Date.parse(a.at) - Date.parse(b.at))[0];
+  }
+
+  async function push(): Promise<boolean> {
+    for (let write = nextWrite(); write; write = nextWrite()) if (!(await send(write))) return false;
+    if (told === 'saved') scope.notify('synced');
+    told = 'nothingToTell';
+    return true;
+  }
+
+  async function pull(profileId: string): Promise<boolean> {
+    const outcome = await outcomeOf(history.pull(profileId, () => profiles.exists(profileId)));
+    if (!outcome.ok && outcome.reason === 'profile_not_found') profiles.forget(profileId);
+    return isSettled(outcome);
+  }
+
+  const pullEach = async (ids: Iterable<string>) =>
+    (await Promise.all([...new Set(ids)].map(pull))).every(Boolean);
+
+  const ownersOf = (writes: Write[]) =>
+    writes.flatMap(({ profileId, state }) => (state === 'sent' && profileId) || []);
+
+  async function refresh(): Promise<boolean> {
+    const others = Promise.all(refreshOthers());
+    const pulled =
+      isSettled(await profiles.refresh()) &&
+      (await pullEach([...profiles.all().map(({ id }) => id), ...ownersOf(outbox.all())]));
+    return (await others).every(isSettled) && pulled;
+  }
+
+  function tellSaved(): void {
+    if (told !== 'notYet') return;
+    told = 'saved';
+    scope.notify('saved');
+  }
+
+  async function round(): Promise<boolean> {
+    await scope.shelf.flush();
+    const pushed = await push();
+    if (!pushed) tellSaved();
+    // Video positions are most of the writes, and are not worth a read of the feed each.
+    if (!refreshWanted) return pushed && pullEach(ownersOf(outbox.all().filter(isCounted)));
+    refreshWanted = false;
+    const refreshed = await refresh();
+    refreshWanted ||= !refreshed;
+    return pushed && refreshed;
+  }
+
+  function retryLater(): void {
+    const wait = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failedRounds);
+    // The spread keeps a whole school from coming back in the same second.
+    cancelRetry ??= scope.clock.after((wait * (1 + scope.random())) / 2, () => void run());
+  }
+
+  async function runRounds(): Promise<void> {
+    let succeeded = true;
+    while (roundWanted) {
+      roundWanted = false;
+      succeeded = await round();
+    }
+    running = null;
+    refreshWanted ||= !scope.connection.getState().online;
+    if (succeeded) failedRounds = 0;
+    if (!succeeded || refreshWanted || outbox.waiting().length > 0) retryLater();
+    if (!succeeded) failedRounds += 1;
+  }
+
+  function run(): Promise<void> {
+    cancelRetry?.();
+    cancelRetry = null;
+    roundWanted = true;
+    return (running ??= runRounds());
+  }
+
+  function now(): Promise<void> {
+    refreshWanted = true;
+    return run();
+  }
+
+  outbox.onAdded((write, saved) => {
+    if (saved && isCounted(write)) told = 'notYet';
+    const backingOff = cancelRetry !== null && !scope.connection.getState().online;
+    if (backingOff) tellSaved();
+    else void run();
+  });
+
+  // A write of another tab is that tab's to send, unless it closes first.
+  outbox.store.subscribe(() => {
+    if (!running && outbox.waiting().length > 0) retryLater();
+  });
+
+  scope.connection.subscribe(({ online }) => {
+    if (running) return;
+    refreshWanted = true;
+    if (online) void run();
+    else retryLater();
+  });
+
+  return {
+    /** Sends what is waiting, then fetches what has changed. */
+    now,
+    send: run,
+    /** Resolves once the rounds under way have ended. */
+    idle: async (): Promise<void> => void (await running),
+    retrySetAside(): Promise<void> {
+      for (const write of outbox.all()) if (write.state === 'setAside') outbox.mark(write, 'waiting');
+      return run();
+    },
+    discardSetAside: () => outbox.remove(({ state }) => state === 'setAside'),
+  };
+}

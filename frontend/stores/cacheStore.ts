@@ -1,0 +1,115 @@
+// Content kept on the device: compressed, within a budget, the least recently used leaving first.
+import { fromByteArray, toByteArray } from 'base64-js';
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import type { Scope } from '../services/scope';
+import { CONTENT_FOLDER } from '../services/shelf';
+import { createQueue } from '../utils/tasks';
+import { createRecords } from './records';
+
+/** Of the web's 5 MB and Android's 6, this leaves two for six pupils' summaries and unsent work. */
+export const CACHE_BUDGET_BYTES = 3_000_000;
+const KEPT_IN_MEMORY = 24;
+
+export interface CacheEntry {
+  bytes: number;
+  /** A rank, not a time, so that a wrong clock does not disturb it. */
+  lastUse: number;
+}
+
+const pack = (value: object) => fromByteArray(deflateSync(strToU8(JSON.stringify(value))));
+
+function unpack(packed: string): object | undefined {
+  try {
+    return JSON.parse(strFromU8(inflateSync(toByteArray(packed)))) as object;
+  } catch {
+    return undefined;
+  }
+}
+
+export type CacheStore = ReturnType<typeof createCacheStore>;
+
+/** An entry that `isNeeded` gives way only to a pupil's work, on a full disk. */
+export function createCacheStore(scope: Scope, isNeeded: (key: string) => boolean) {
+  const { shelf } = scope;
+  const index = createRecords<CacheEntry>(scope, 'cached', ['bytes', 'lastUse']);
+  const memory = new Map<string, object>();
+  const inTurn = createQueue();
+
+  const usedBytes = () => index.all().reduce((sum, { bytes }) => sum + bytes, 0);
+  const latestUse = () => Math.max(0, ...index.all().map(({ lastUse }) => lastUse));
+  const oldestFirst = () =>
+    Object.entries(index.store.getState())
+      .sort(([, a], [, b]) => a.lastUse - b.lastUse)
+      .map(([key]) => key);
+
+  function remember(key: string, value: object): void {
+    memory.delete(key);
+    memory.set(key, value);
+    for (const old of [...memory.keys()].slice(0, -KEPT_IN_MEMORY)) memory.delete(old);
+  }
+
+  async function drop(keys: string[]): Promise<void> {
+    await Promise.all([
+      index.remove((_, key) => keys.includes(key)),
+      shelf.remove(keys.map((key) => CONTENT_FOLDER + key)),
+    ]);
+  }
+
+  function evict(forWork: boolean): string[] {
+    const keys = oldestFirst();
+    const key = keys.find((candidate) => !isNeeded(candidate)) ?? (forWork ? keys[0] : undefined);
+    if (key === undefined) return [];
+    void drop([key]);
+    return [CONTENT_FOLDER + key];
+  }
+  shelf.whenFull(evict);
+
+  // A crash between an entry's two keys leaves one without the other.
+  const stored = shelf.keysAtLaunch.flatMap((key) =>
+    key.startsWith(CONTENT_FOLDER) ? key.slice(CONTENT_FOLDER.length) : [],
+  );
+  void drop([
+    ...stored.filter((key) => !index.get(key)),
+    ...oldestFirst().filter((key) => !stored.includes(key)),
+  ]);
+
+  return {
+    store: index.store,
+    usedBytes,
+    isStored: (key: string) => index.get(key) !== undefined,
+    /** The keys that start with `prefix`, on the device or only in memory. */
+    keysUnder: (prefix: string) =>
+      [...new Set([...Object.keys(index.store.getState()), ...memory.keys()])]
+        .filter((key) => key.startsWith(prefix))
+        .sort((a, b) => (index.get(b)?.lastUse ?? 0) - (index.get(a)?.lastUse ?? 0)),
+    peek: (key: string): unknown => memory.get(key),
+    async get(key: string): Promise<unknown> {
+      if (!index.get(key)) return memory.get(key);
+      const value =
+        memory.get(key) ??
+        unpack((await shelf.read<{ packed: string }>(CONTENT_FOLDER + key, ['packed']))?.packed ?? '');
+      if (!value) return void (await drop([key]));
+      const entry = index.get(key);
+      if (entry && entry.lastUse < latestUse()) void index.put(key, { ...entry, lastUse: latestUse() + 1 });
+      // A newer copy may have arrived during the read.
+      remember(key, memory.get(key) ?? value);
+      return memory.get(key);
+    },
+    put(key: string, value: object): Promise<void> {
+      remember(key, value);
+      return inTurn(async () => {
+        const packed = pack(value);
+        const overBudget = () =>
+          usedBytes() - (index.get(key)?.bytes ?? 0) + packed.length > CACHE_BUDGET_BYTES;
+        if (packed.length > CACHE_BUDGET_BYTES) return;
+        while (overBudget()) if (evict(false).length === 0) return;
+        if (await shelf.save(CONTENT_FOLDER + key, { packed }))
+          await index.put(key, { bytes: packed.length, lastUse: latestUse() + 1 });
+      });
+    },
+    clear(): Promise<void> {
+      memory.clear();
+      return drop(oldestFirst().filter((key) => !isNeeded(key)));
+    },
+  };
+}

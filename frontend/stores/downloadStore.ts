@@ -1,0 +1,79 @@
+// Brings whole lessons and chapters onto the device: all that the pupil may use of them but the video.
+import type { Chapter, Lesson } from '@pupitre/core';
+import { createStore } from 'zustand/vanilla';
+import { partKey, sheetRef, type LessonContent } from '../services/lessonContent';
+import type { Scope } from '../services/scope';
+import type { CacheStore } from './cacheStore';
+import type { SubscriptionStore } from './subscriptionStore';
+
+const PARTS = ['course', 'revision', 'quiz', 'exercises'] as const;
+
+export type DownloadStatus = 'idle' | 'downloading' | 'done' | 'offline' | 'full' | 'failed';
+
+export function createDownloadStore(
+  scope: Scope,
+  cache: CacheStore,
+  content: LessonContent,
+  subscription: SubscriptionStore,
+) {
+  /** How each chapter's latest download went. */
+  const store = createStore<Record<string, DownloadStatus>>(() => ({}));
+
+  const partsOf = (lesson: Lesson) =>
+    PARTS.filter(
+      (part) => lesson.versions[part] && (part !== 'revision' || subscription.access() === 'premium'),
+    );
+
+  const isOffline = (lesson: Lesson): boolean =>
+    partsOf(lesson).every((part) => cache.isStored(partKey(part, lesson.id, lesson.versions[part] ?? '')));
+
+  function sourceOf(lesson: Lesson, part: (typeof PARTS)[number]) {
+    if (part === 'quiz') return content.poolSource(lesson.id, lesson.versions.quiz);
+    return part === 'exercises'
+      ? content.exerciseSource(lesson.id)
+      : content.storedSheet(sheetRef(lesson, part));
+  }
+
+  async function keepLesson(lesson: Lesson): Promise<DownloadStatus> {
+    const parts = await Promise.all(
+      partsOf(lesson).map(async (part) => {
+        const { status, data } = await sourceOf(lesson, part).load();
+        return { status, current: data?.version === lesson.versions[part] };
+      }),
+    );
+    if (isOffline(lesson)) return 'done';
+    if (
+      !scope.connection.getState().online ||
+      parts.some(({ status }) => status === 'offline' || status === 'timeout')
+    )
+      return 'offline';
+    return parts.every(({ current }) => current) ? 'full' : 'failed';
+  }
+
+  async function keepLessons(lessons: readonly Lesson[]): Promise<DownloadStatus> {
+    let failed = false;
+    for (const lesson of lessons) {
+      const status = await keepLesson(lesson);
+      if (status === 'offline' || status === 'full') return status;
+      failed ||= status === 'failed';
+    }
+    if (failed) return 'failed';
+    // On a device short of room, the last lessons may have pushed out the first.
+    return lessons.every(isOffline) ? 'done' : 'full';
+  }
+
+  return {
+    store,
+    isOffline,
+    keepLesson,
+    async keepChapter({ id, lessons }: Pick<Chapter, 'id' | 'lessons'>): Promise<void> {
+      if (store.getState()[id] === 'downloading') return;
+      store.setState({ [id]: 'downloading' });
+      store.setState({ [id]: await keepLessons(lessons) });
+    },
+    clear(): Promise<void> {
+      store.setState({}, true);
+      return cache.clear();
+    },
+  };
+}
