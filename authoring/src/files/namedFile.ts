@@ -9,11 +9,11 @@ const FILE_NAME = /(?<![\w./-])[\w./-]+\.(?:svg|mp4|vtt)\b/g;
 export const fileNamesIn = (source: string): string[] =>
   /\.(svg|mp4|vtt)/.test(source) ? (source.match(FILE_NAME) ?? []) : [];
 
-/** Null for a draft kept outside any content folder. */
-export function contentDirOf(lessonFile: string): string | null {
-  const dir = path.resolve(lessonFile, '../../..');
-  return existsSync(path.join(dir, SUBJECTS_FILE)) ? dir : null;
-}
+/** A draft may be kept outside any content folder. */
+export const contentDirOf = (target: string): string | undefined =>
+  ['.', '..', '../..', '../../..']
+    .map((up) => path.resolve(target, up))
+    .find((dir) => existsSync(path.join(dir, SUBJECTS_FILE)));
 
 export function namedFile(lessonFile: string, name: string, extension: string): string {
   if (fileNamesIn(name)[0] !== name || !name.endsWith(extension)) {

@@ -1,0 +1,63 @@
+// Finds every problem of the lessons at some paths.
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { inspectLesson } from '../compile';
+import { lessonFiles } from '../files/lessonFiles';
+import { contentDirOf } from '../files/namedFile';
+import { readText } from '../files/readText';
+import { lessonsOf, readOutline } from '../outline/readOutline';
+import { sortProblems } from '../problems';
+import type { Compilation, OutlineCourse, Problem } from '../types';
+import { findBiases, findTwinIds, questionsOf } from './acrossLessons';
+import { findDuplicates } from './duplicates';
+import { skim, type SkimmedLesson } from './skim';
+import { shortcomings } from './standards';
+
+function strictProblems(
+  { file, lesson, warnings, sectionLines }: Compilation,
+  courses: OutlineCourse[],
+): Problem[] {
+  if (!lesson) return warnings;
+  const course = courses.find((candidate) => lessonsOf(candidate).some((listed) => listed.file === file));
+  const found = shortcomings(lesson, course ?? {});
+  const title = course && lessonsOf(course).find((listed) => listed.file === file)?.title;
+  if (title && title !== lesson.title)
+    found.push({ section: '', message: `Le « titre » doit être celui de course.yaml : « ${title} ».` });
+  return [
+    ...warnings,
+    ...found.map(({ section, message }) => ({ file, line: sectionLines[section] ?? 1, message })),
+  ];
+}
+
+/** `paths` are lesson files or folders. Only their own problems are returned. */
+export async function checkLessons(
+  paths: string[],
+  { strict = false } = {},
+): Promise<{ files: string[]; problems: Problem[] }> {
+  const targets = paths.map((target) => path.resolve(target));
+  const asked = (file: string) =>
+    targets.some((target) => file === target || file.startsWith(target + path.sep));
+  const named = [...new Set(targets.flatMap(lessonFiles))];
+  const files = named.filter((file) => !(file.endsWith('.yaml') && existsSync(file)));
+  const contentDirs = new Set([...named, ...targets].flatMap((target) => contentDirOf(target) ?? []));
+  const outlines = await Promise.all([...contentDirs].map(readOutline));
+  const courses = outlines.flatMap(({ outline }) => outline.courses);
+  const problems = outlines.flatMap((read) => read.problems).filter(({ file }) => asked(file));
+
+  const checked: SkimmedLesson[] = [];
+  for (const file of files) {
+    const compilation = await inspectLesson(file);
+    problems.push(...compilation.problems, ...(strict ? strictProblems(compilation, courses) : []));
+    if (compilation.lesson) checked.push(skim(file, readText(file)));
+  }
+
+  const others = courses.flatMap(lessonsOf).filter(({ file, sourceHash }) => sourceHash && !asked(file));
+  const all = [...checked, ...others.map(({ file }) => skim(file))];
+  problems.push(...findTwinIds(checked, all));
+  if (strict)
+    problems.push(
+      ...findDuplicates(questionsOf(checked), questionsOf(all)),
+      ...findBiases(checked, all, asked),
+    );
+  return { files, problems: sortProblems(problems) };
+}
