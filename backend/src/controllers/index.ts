@@ -1,0 +1,29 @@
+// Every controller of the server.
+import type { Controller } from '../http/app';
+import { accountController } from './accountController';
+import { contentController } from './contentController';
+import { entitlementController } from './entitlementController';
+import { feedbackController } from './feedbackController';
+import { healthController } from './healthController';
+import { videoController } from './videoController';
+import { pageController } from './pageController';
+import { profileController } from './profileController';
+import { searchController } from './searchController';
+import { tokenController } from './tokenController';
+import { websiteController } from './websiteController';
+import { workController } from './workController';
+
+export const controllers: Controller[] = [
+  pageController,
+  tokenController,
+  accountController,
+  profileController,
+  entitlementController,
+  contentController,
+  searchController,
+  workController,
+  feedbackController,
+  websiteController,
+  healthController,
+  videoController,
+];

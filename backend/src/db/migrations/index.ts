@@ -1,0 +1,11 @@
+// Every migration, run in the order of their names. A released one is never edited.
+import type { Migration } from 'kysely';
+import * as accounts from './001-accounts';
+import * as lessons from './002-lessons';
+import * as work from './003-work';
+
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-lessons': lessons,
+  '003-work': work,
+};

@@ -1,0 +1,72 @@
+// Rows of pupils' work and feedback.
+import type { Diagnostic, ExerciseResult, PracticeRun, QuizAttempt, Report } from '@pupitre/core';
+import type { Generated } from 'kysely';
+
+interface Work {
+  profile_id: string;
+  /** The profile's revision when this row last changed. */
+  revision: string;
+}
+
+interface Feedback {
+  account_id: string;
+  id: string;
+  received_at: Date;
+}
+
+/** The tables that the change feed reads. */
+export interface HistoryTables {
+  lesson_progress: Work & {
+    lesson_id: string;
+    video_position_sec: number;
+    position_at: Date | null;
+    video_done: boolean;
+    sheet_opened: boolean;
+    best_quiz_pct: number | null;
+    last_opened_at: Date;
+  };
+  attempts: Work & {
+    id: string;
+    lesson_id: string;
+    pool_version: string;
+    question_ids: string[];
+    answers: QuizAttempt['answers'];
+    state: QuizAttempt['state'];
+    score: number;
+    missed: string[];
+    started_at: Date;
+    last_activity_at: Date;
+    finished_at: Date | null;
+  };
+  exercise_runs: Work & { id: string; results: ExerciseResult[] };
+  practice_runs: Work & {
+    id: string;
+    kind: PracticeRun['kind'];
+    items: PracticeRun['items'];
+    started_at: Date;
+    finished_at: Date;
+  };
+  plans: Work & {
+    id: string;
+    title: string;
+    day: string;
+    lesson_ids: string[];
+    created_at: Date;
+    updated_at: Date;
+    deleted: boolean;
+  };
+}
+
+export interface WorkTables extends HistoryTables {
+  /** Each cursor handed to a device. A backup from before it lacks the row, which is how a restore shows. */
+  sync_marks: Work & { token: Generated<string>; issued_at: Date };
+  reports: Feedback & {
+    lesson_id: string;
+    part: Report['part'];
+    item_id: string | null;
+    version: string | null;
+    message: string;
+  };
+  diagnostics: Feedback &
+    Pick<Diagnostic, 'kind' | 'part' | 'platform'> & { lesson_id: string | null; seen_at: Date };
+}

@@ -1,0 +1,65 @@
+// Rows of pupils' work, as the API gives them.
+import {
+  attemptState,
+  type ExerciseRun,
+  type LessonProgress,
+  type PracticeRun,
+  type QuizAttempt,
+  type RevisionPlan,
+} from '@pupitre/core';
+import type { HistoryTables } from '../db/tables/work';
+
+// The change feed reads its rows as JSON, where a time is text.
+const iso = (time: Date | string) => new Date(time).toISOString();
+
+export const toLessonProgress = (row: HistoryTables['lesson_progress']): LessonProgress => ({
+  profileId: row.profile_id,
+  lessonId: row.lesson_id,
+  videoPositionSec: row.video_position_sec,
+  positionAt: row.position_at && iso(row.position_at),
+  videoDone: row.video_done,
+  sheetOpened: row.sheet_opened,
+  bestQuizPct: row.best_quiz_pct,
+  lastOpenedAt: iso(row.last_opened_at),
+});
+
+export const toAttempt = (row: HistoryTables['attempts'], now: number): QuizAttempt => ({
+  id: row.id,
+  profileId: row.profile_id,
+  lessonId: row.lesson_id,
+  poolVersion: row.pool_version,
+  questionIds: row.question_ids,
+  answers: row.answers,
+  state: attemptState({ state: row.state, lastActivityAt: iso(row.last_activity_at) }, now),
+  score: row.score,
+  total: row.question_ids.length,
+  missed: row.missed,
+  startedAt: iso(row.started_at),
+  lastActivityAt: iso(row.last_activity_at),
+  finishedAt: row.finished_at && iso(row.finished_at),
+});
+
+export const toExerciseRun = (row: HistoryTables['exercise_runs']): ExerciseRun => ({
+  runId: row.id,
+  results: row.results,
+});
+
+export const toPracticeRun = (row: HistoryTables['practice_runs']): PracticeRun => ({
+  id: row.id,
+  profileId: row.profile_id,
+  kind: row.kind,
+  items: row.items,
+  startedAt: iso(row.started_at),
+  finishedAt: iso(row.finished_at),
+});
+
+export const toPlan = (row: HistoryTables['plans']): RevisionPlan => ({
+  id: row.id,
+  profileId: row.profile_id,
+  title: row.title,
+  date: row.day,
+  lessonIds: row.lesson_ids,
+  createdAt: iso(row.created_at),
+  updatedAt: iso(row.updated_at),
+  deleted: row.deleted,
+});

@@ -1,0 +1,16 @@
+// What the dev entry points and the tests use of the backend.
+export { loadEnvironment } from './config/environment';
+export { createLogger } from './config/logger';
+export { type Environment, readSettings, readStorageSettings, type Settings } from './config/settings';
+export type { Clock, Context, ServerParts } from './context';
+export { type Database, openDatabase } from './db/database';
+export { explainOutage } from './db/outage';
+export { runProgram, SetupError } from './errors/SetupError';
+export { createServer, type Server } from './server';
+export { createSmtpMailer, type Mail, type Mailer } from './services/mailer';
+export * from './services/receiptVerifier';
+export { startWorker } from './jobs/worker';
+export type { VideoSource } from './services/videoSource';
+export { publishLessons, type PublishReport } from './services/publishService';
+export { stopOnSignal } from './stopOnSignal';
+export { listen } from './http/listen';

@@ -1,0 +1,90 @@
+// Mistakes that users report, content errors that the app saw, and questions that pupils fail.
+import { sql } from 'kysely';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+import { lockAccount } from './accountRepository';
+
+export type FeedbackTable = 'reports' | 'diagnostics';
+export type FeedbackRow = Tables[FeedbackTable];
+
+/** False when the account has already sent `cap` others since that time. A repeat is always accepted. */
+export function insertFeedback(
+  db: Db,
+  table: FeedbackTable,
+  row: FeedbackRow,
+  cap: number,
+  since: Date,
+): Promise<boolean> {
+  return db.transaction().execute(async (transaction) => {
+    // The account's lock makes racing requests count one after another.
+    const account = await lockAccount(transaction, row.account_id);
+    const earlier = await transaction
+      .selectFrom(table)
+      .select('id')
+      .where('account_id', '=', row.account_id)
+      .where((where) => where('received_at', '>', since).or('id', '=', row.id))
+      .execute();
+    if (!account || earlier.some(({ id }) => id === row.id)) return true;
+    if (earlier.length >= cap) return false;
+    await transaction.insertInto(table).values(row).execute();
+    return true;
+  });
+}
+
+export const listReportsOf = (db: Db, accountId: string) =>
+  db.selectFrom('reports').selectAll().where('account_id', '=', accountId).orderBy('received_at').execute();
+
+export const listDiagnosticsOf = (db: Db, accountId: string) =>
+  db
+    .selectFrom('diagnostics')
+    .selectAll()
+    .where('account_id', '=', accountId)
+    .orderBy('received_at')
+    .execute();
+
+export const listReportsSince = (db: Db, since: Date) =>
+  db
+    .selectFrom('reports')
+    .innerJoin('lessons', 'lessons.id', 'lesson_id')
+    .select(['lesson_id', 'part', 'item_id', 'message', 'received_at'])
+    .select(
+      sql<boolean>`version <> coalesce(card -> 'versions' ->> part, version) is true`.as('edited_since'),
+    )
+    .where('received_at', '>', since)
+    .orderBy('received_at', 'desc')
+    .execute();
+
+export const countDiagnosticsSince = (db: Db, since: Date) =>
+  db
+    .selectFrom('diagnostics')
+    .select(['lesson_id', 'part', 'kind', sql<number>`count(*)::integer`.as('times')])
+    .where('received_at', '>', since)
+    .groupBy(['lesson_id', 'part', 'kind'])
+    .orderBy('times', 'desc')
+    .execute();
+
+export async function deleteDiagnosticsBefore(db: Db, time: Date): Promise<void> {
+  await db.deleteFrom('diagnostics').where('received_at', '<', time).execute();
+}
+
+export interface QuestionTally {
+  lesson_id: string;
+  question_id: string;
+  pupils: number;
+  asked: number;
+  missed: number;
+}
+
+/** Counts submitted attempts on each lesson's current pool, so that a corrected key starts afresh. */
+export async function tallyQuestionsSince(db: Db, since: Date): Promise<QuestionTally[]> {
+  const { rows } = await sql<QuestionTally>`
+    select lesson_id, question_id, count(distinct profile_id)::integer as pupils, count(*)::integer as asked,
+      count(*) filter (where question_id = any(missed))::integer as missed
+    from attempts
+    join lessons on lessons.id = lesson_id and card -> 'versions' ->> 'quiz' = pool_version
+    cross join unnest(question_ids) as question_id
+    where published and state = 'submitted' and finished_at > ${since}
+    group by lesson_id, question_id
+  `.execute(db);
+  return rows;
+}

@@ -1,0 +1,72 @@
+// Reads a profile's work in the order that it was stored, and remembers the cursors handed out.
+import type { Pool } from 'pg';
+import type { Db } from '../db/database';
+import type { HistoryTables } from '../db/tables/work';
+
+export type Change = {
+  [Table in keyof HistoryTables]: { source: Table; revision: string; row: HistoryTables[Table] };
+}[keyof HistoryTables];
+
+export const CHANGES_A_PAGE = 250;
+
+const SOURCES: Change['source'][] = [
+  'lesson_progress',
+  'attempts',
+  'exercise_runs',
+  'practice_runs',
+  'plans',
+];
+const changesIn = (table: string) => `(
+  select '${table}' as source, revision, to_json(${table}) as row from ${table}
+  where profile_id = $1 and revision > $2 order by revision limit ${CHANGES_A_PAGE})`;
+// An attempt and the best score that it set share a revision, so ties stay on one page.
+const LIST_CHANGES = `${SOURCES.map(changesIn).join(' union all ')}
+  order by revision fetch first ${CHANGES_A_PAGE} rows with ties`;
+
+export async function listChanges(pool: Pool, profileId: string, after: string): Promise<Change[]> {
+  const { rows } = await pool.query<Change>({
+    name: 'list-changes',
+    text: LIST_CHANGES,
+    values: [profileId, after],
+  });
+  return rows;
+}
+
+/** The profile's latest revision, and the token of its mark at `revision`. Undefined when the account has no such profile. */
+export async function findMark(pool: Pool, accountId: string, profileId: string, revision: string) {
+  const { rows } = await pool.query<{ latest: string; token: string | null }>({
+    name: 'find-sync-mark',
+    text: `select revision as latest, (select token from sync_marks where profile_id = $1 and revision = $3)
+           from profiles where id = $1 and account_id = $2`,
+    values: [profileId, accountId, revision],
+  });
+  return rows[0];
+}
+
+/** Answers with the mark's token, unless the profile has just been deleted. */
+export async function leaveMark(pool: Pool, profileId: string, revision: string, now: Date) {
+  const { rows } = await pool.query<{ token: string }>({
+    name: 'leave-sync-mark',
+    text: `insert into sync_marks (profile_id, revision, issued_at)
+           select id, $2, $3 from profiles where id = $1 for key share
+           on conflict (profile_id, revision) do update set issued_at = $3 returning token`,
+    values: [profileId, revision, now],
+  });
+  return rows[0]?.token;
+}
+
+/** Spares each profile's latest mark, where an idle profile's devices stand. */
+export async function deleteMarksBefore(db: Db, time: Date): Promise<void> {
+  await db
+    .deleteFrom('sync_marks')
+    .where('issued_at', '<', time)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('sync_marks as later')
+          .select('later.revision')
+          .whereRef('later.profile_id', '=', 'sync_marks.profile_id')
+          .whereRef('later.revision', '>', 'sync_marks.revision'),
+      ),
+    )
+    .execute();
+}

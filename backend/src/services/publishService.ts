@@ -1,0 +1,103 @@
+// Publishes a content folder: all of it or nothing, typesetting only what changed.
+import { compileLessons, type Problem, readOutline } from '@pupitre/authoring';
+import { resolve } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+import type { Db } from '../db/database';
+import {
+  listStoredLessons,
+  type Move,
+  moveLessons,
+  saveLessons,
+  saveSubjectsAndExams,
+  type TypesetLesson,
+} from '../repositories/lessonRepository';
+import { announcePublication, changePublication } from '../repositories/publicationRepository';
+import { refreshSearchWords } from '../repositories/searchRepository';
+import { fillSlots, findUnchanged, listSlots, type Slot } from './publishPlan';
+
+export interface PublishOptions {
+  contentDir: string;
+  /** Withdraws every lesson that no teacher has reviewed. */
+  reviewedOnly?: boolean;
+  /** Leaves lessons with problems as they were, and publishes the others. */
+  skipFaulty?: boolean;
+  onProgress?: (done: number, total: number) => void;
+}
+
+export interface PublishReport {
+  /** False when problems stopped it: nothing has changed. */
+  applied: boolean;
+  problems: Problem[];
+  /** The number of lessons now published. */
+  total: number;
+  /** Lesson ids. */
+  typeset: string[];
+  withdrawn: string[];
+  changedVideos: { lessonId: string; version: string }[];
+}
+
+async function typesetSlots(slots: Slot[], onProgress: PublishOptions['onProgress']) {
+  const results =
+    slots.length > 0
+      ? await compileLessons(
+          slots.map(({ file }) => file),
+          onProgress,
+        )
+      : [];
+  const lessons = slots.flatMap(({ file, sourceHash }): TypesetLesson[] => {
+    const result = results.find((candidate) => candidate.file === file);
+    return result?.lesson && result.problems.length === 0
+      ? [{ file, sourceHash, lesson: result.lesson }]
+      : [];
+  });
+  return { lessons, problems: results.flatMap((result) => result.problems) };
+}
+
+async function publish(db: Db, options: PublishOptions): Promise<PublishReport> {
+  const { outline, problems: outlineProblems } = await readOutline(resolve(options.contentDir));
+  const slots = listSlots(outline);
+  const stored = await listStoredLessons(db);
+  const fresh = await typesetSlots(
+    slots.filter((slot) => !findUnchanged(stored, slot)),
+    options.onProgress,
+  );
+  const { filled, twins } = fillSlots(slots, stored, fresh.lessons);
+  const problems = [...outlineProblems, ...fresh.problems, ...twins];
+  const before = new Map(stored.filter(({ place }) => place).map((row) => [row.id, row]));
+  if (problems.length > 0 && !options.skipFaulty) {
+    return { applied: false, problems, total: before.size, typeset: [], withdrawn: [], changedVideos: [] };
+  }
+
+  const typeset = fresh.lessons.filter(({ file, lesson }) => filled.get(lesson.id)?.file === file);
+  // A faulty outline may have lost a whole course, so a lesson's absence from it means nothing.
+  const unlisted = outlineProblems.length > 0 ? [] : [...before.values()].filter(({ id }) => !filled.has(id));
+  const moves: Move[] = unlisted.map(({ id, file }) => ({ id, file, place: null }));
+  for (const [id, { file, credit, ...slot }] of filled) {
+    const place = options.reviewedOnly && !credit.review ? null : slot.place;
+    const former = before.get(id) ?? { file, place: null };
+    if (former.file !== file || !isDeepStrictEqual(former.place, place)) moves.push({ id, file, place });
+  }
+
+  await saveLessons(db, typeset);
+  await moveLessons(db, moves);
+  const touched = [...typeset.map(({ lesson }) => lesson.id), ...moves.map(({ id }) => id)];
+  if (touched.length > 0) await refreshSearchWords(db, touched);
+  const relabelled = outline.subjects.length > 0 && (await saveSubjectsAndExams(db, outline));
+  if (touched.length > 0 || relabelled) await announcePublication(db);
+
+  const after = (touched.length > 0 ? await listStoredLessons(db) : stored).filter(({ place }) => place);
+  const changedVideos = after.flatMap(({ id, video_version: version }) =>
+    version && version !== before.get(id)?.video_version ? { lessonId: id, version } : [],
+  );
+  return {
+    applied: true,
+    problems,
+    total: after.length,
+    typeset: typeset.map(({ lesson }) => lesson.id),
+    withdrawn: moves.filter(({ place }) => !place).map(({ id }) => id),
+    changedVideos,
+  };
+}
+
+export const publishLessons = (db: Db, options: PublishOptions): Promise<PublishReport> =>
+  changePublication(db, (transaction) => publish(transaction, options));
