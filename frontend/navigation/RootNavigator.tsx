@@ -6,11 +6,15 @@ import { useSignedIn } from '../hooks/useSession';
 import { useTheme } from '../hooks/useTheme';
 import { ChapterListScreen } from '../screens/ChapterListScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { ExerciseScreen } from '../screens/ExerciseScreen';
+import { LessonScreen } from '../screens/LessonScreen';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { ProfileFormScreen } from '../screens/ProfileFormScreen';
 import { ProfilePickerScreen } from '../screens/ProfilePickerScreen';
+import { QuizScreen } from '../screens/QuizScreen';
 import { ReadingComfortScreen } from '../screens/ReadingComfortScreen';
+import { ResultsScreen } from '../screens/ResultsScreen';
 import { StorageScreen } from '../screens/StorageScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { RailLayout } from './RailLayout';
@@ -35,6 +39,10 @@ export function RootNavigator() {
         <Stack.Group navigationKey={profile.id}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ChapterList" component={ChapterListScreen} />
+          <Stack.Screen name="Lesson" component={LessonScreen} />
+          <Stack.Screen name="Quiz" component={QuizScreen} />
+          <Stack.Screen name="Results" component={ResultsScreen} />
+          <Stack.Screen name="Exercise" component={ExerciseScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="ReadingComfort" component={ReadingComfortScreen} />
           <Stack.Screen name="Storage" component={StorageScreen} />

@@ -1,0 +1,113 @@
+// A screen for one exercise: its board, the check, the feedback, and another try if it was wrong.
+import {
+  dealTiles,
+  exerciseSolution,
+  markExercise,
+  type ExerciseItem,
+  type ExerciseSet,
+} from '@pupitre/core';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { useTheme } from '../../hooks/useTheme';
+import { moveFocus } from '../../utils/focus';
+import { haptics } from '../../utils/haptics';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ReportMistake } from '../lesson/ReportMistake';
+import { ButtonRow } from '../quiz/ButtonRow';
+import { Prompt } from '../quiz/Prompt';
+import { Step } from '../quiz/Step';
+import { Screen } from '../Screen';
+import { BlankBoard } from './BlankBoard';
+import { EXERCISE_LOOKS, type Marks } from './board';
+import { MatchBoard } from './MatchBoard';
+import { OrderBoard } from './OrderBoard';
+import { Solution } from './Solution';
+import { Verdict } from './Verdict';
+
+interface Props {
+  header: ReactNode;
+  set: ExerciseSet;
+  item: ExerciseItem;
+  streak: number;
+  onChecked: (right: boolean) => void;
+  onNext: () => void;
+}
+
+export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: Props) {
+  const { t } = useTranslation();
+  const { reducedMotion } = useTheme();
+  const typing = useKeyboardOpen();
+  const scroll = useRef<ScrollView>(null);
+  const buttons = useRef<View>(null);
+  const labels = exerciseSolution(item);
+  const [order, setOrder] = useState(() => dealTiles(labels, Math.random));
+  const [placed, setPlaced] = useState(() => labels.map((): number | null => null));
+  const [typed, setTyped] = useState(() => labels.map(() => ''));
+  const [marks, setMarks] = useState<Marks>(null);
+
+  const given =
+    item.kind === 'blank'
+      ? typed
+      : (item.kind === 'order' ? order : placed).map((tile) => labels[tile ?? -1]);
+  const untouched = !given.some((label) => label?.trim());
+  const right = !!marks?.every(Boolean);
+  const kind = t(`exercises.kinds.${item.kind}`);
+
+  const check = () => {
+    const marked = markExercise(item, given);
+    const allRight = marked.every(Boolean);
+    haptics[allRight ? 'success' : 'failure']();
+    setMarks(marked);
+    onChecked(allRight);
+  };
+  const checkTyped = () => {
+    if (!marks && typed.every((word) => word.trim())) check();
+    moveFocus(buttons.current);
+  };
+
+  const footer = (
+    <>
+      {marks && <Verdict right={right} streak={streak} />}
+      <ButtonRow ref={buttons}>
+        {marks && !right && (
+          <Button variant="secondary" label={t('exercises.tryAgain')} onPress={() => setMarks(null)} />
+        )}
+        <Button
+          variant={!marks && untouched ? 'secondary' : 'primary'}
+          label={t(marks ? 'common.continue' : untouched ? 'exercises.skip' : 'exercises.check')}
+          onPress={marks ? onNext : check}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen header={!typing && header} footer={footer} scrollRef={scroll}>
+      <Step label={kind}>
+        <Card testID={`exercise-${item.id}`}>
+          <Badge {...EXERCISE_LOOKS[item.kind]} label={kind} />
+          <Prompt of={item} />
+        </Card>
+        {item.kind === 'order' && (
+          <OrderBoard steps={item.steps} order={order} marks={marks} onChange={setOrder} />
+        )}
+        {item.kind === 'match' && (
+          <MatchBoard item={item} placed={placed} marks={marks} onChange={setPlaced} />
+        )}
+        {item.kind === 'blank' && (
+          <BlankBoard item={item} typed={typed} marks={marks} onChange={setTyped} onSubmit={checkTyped} />
+        )}
+        {marks && (
+          <View onLayout={() => scroll.current?.scrollToEnd({ animated: !reducedMotion })}>
+            <Solution item={item} right={right} />
+          </View>
+        )}
+        <ReportMistake lessonId={set.id} part="exercises" itemId={item.id} version={set.version} />
+      </Step>
+    </Screen>
+  );
+}

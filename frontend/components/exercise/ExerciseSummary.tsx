@@ -1,0 +1,67 @@
+// The end of a run: the score, and how each first try went.
+import { EXERCISE_PASS_PCT, type ExerciseItem, type FirstTry } from '@pupitre/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { Button } from '../Button';
+import { IconTile } from '../IconTile';
+import { MenuCard } from '../MenuCard';
+import { ButtonRow } from '../quiz/ButtonRow';
+import { ScoreCard } from '../quiz/ScoreCard';
+import { Screen } from '../Screen';
+import { SectionTitle } from '../SectionTitle';
+import { RichText } from '../sheet/RichText';
+import { EXERCISE_LOOKS } from './board';
+import { MarkIcon } from './MarkIcon';
+
+interface Props {
+  header: ReactNode;
+  items: ExerciseItem[];
+  tries: FirstTry[];
+  onRestart: () => void;
+  onLeave: () => void;
+}
+
+export function ExerciseSummary({ header, items, tries, onRestart, onLeave }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const footer = (
+    <ButtonRow>
+      <Button variant="secondary" label={t('exercises.restart')} onPress={onRestart} />
+      <Button label={t('exercises.finish')} onPress={onLeave} />
+    </ButtonRow>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <ScoreCard
+        score={tries.filter(({ right }) => right).length}
+        total={items.length}
+        passPct={EXERCISE_PASS_PCT}
+      />
+      <SectionTitle title={t('exercises.firstTries')} />
+      <MenuCard>
+        {items.map((item, index) => (
+          <View key={item.id} style={styles.row}>
+            <IconTile {...EXERCISE_LOOKS[item.kind]} size="small" />
+            <View style={styles.words}>
+              <RichText text={item.prompt} variant="body" />
+            </View>
+            <MarkIcon mark={tries[index]?.right ? 'right' : 'wrong'} />
+          </View>
+        ))}
+      </MenuCard>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,25 @@
+// A labelled bar: how far a quiz or a run of exercises has got.
+import { View } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { ProgressBar } from '../ProgressBar';
+import { Text } from '../Text';
+
+export function StepBar({ label, value, max }: { label: string; value: number; max: number }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.labels}>
+        <Text variant="label">{label}</Text>
+        <Text aria-hidden variant="label" color="primary">
+          {value}/{max}
+        </Text>
+      </View>
+      <ProgressBar label={label} value={value} max={max} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  bar: { gap: space.xs, paddingBottom: space.xs },
+  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+}));

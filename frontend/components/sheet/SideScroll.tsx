@@ -1,0 +1,50 @@
+// Lets something wider than the column scroll by itself, and says so when it does.
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles } from '../../hooks/useTheme';
+import { useWidth } from '../../hooks/useWidth';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+interface Props {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function SideScroll({ children, style, contentStyle }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [width, onLayout] = useWidth();
+  const [contentWidth, setContentWidth] = useState(0);
+  const overflows = width > 0 && contentWidth > width + 1;
+  return (
+    <View style={styles.frame}>
+      <ScrollView
+        horizontal
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={overflows ? 0 : undefined}
+        onLayout={onLayout}
+        onContentSizeChange={(measured) => setContentWidth(measured)}
+        style={[styles.scroll, style]}
+        contentContainerStyle={contentStyle}
+      >
+        {children}
+      </ScrollView>
+      {overflows && (
+        <View aria-hidden style={styles.hint}>
+          <Text variant="caption">{t('sheet.scrollHint')}</Text>
+          <Icon name="arrow-forward" size="tiny" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  frame: { width: '100%', gap: space.xs },
+  scroll: { flexGrow: 0 },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+}));

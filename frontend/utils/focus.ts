@@ -1,0 +1,11 @@
+// Brings the keyboard's or the screen reader's focus to a view.
+import { AccessibilityInfo, Platform, type View } from 'react-native';
+
+/** Spread on a view that code may focus but that the Tab key skips. */
+export const FOCUS_TARGET = Platform.OS === 'web' ? ({ tabIndex: -1 } as const) : {};
+
+export function moveFocus(view: View | null): void {
+  if (!view) return;
+  if (Platform.OS === 'web') view.focus();
+  else AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+}
