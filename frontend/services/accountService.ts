@@ -6,6 +6,7 @@ import { body } from './api';
 export const accountService = (api: AxiosInstance) => ({
   get: () => api.get<Account>('/me').then(body),
   exportAll: () => api.get<unknown>('/me/export').then(body),
-  requestDeletionCode: async (): Promise<void> => void (await api.post('/me/deletion-code', {})),
+  requestDeletionCode: async (language?: string): Promise<void> =>
+    void (await api.post('/me/deletion-code', {}, { params: { ui_locales: language } })),
   remove: async (code: string): Promise<void> => void (await api.delete('/me', { data: { code } })),
 });

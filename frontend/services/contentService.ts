@@ -21,12 +21,13 @@ export const contentService = (api: AxiosInstance) => ({
     new Uint8Array(body(await api.get<ArrayBuffer>(`${sheetPath}/pdf`, { responseType: 'arraybuffer' }))),
   pool: (poolId: string, version?: string | null) =>
     api.get<Pool>('/questions', { params: { poolId, version } }).then(body),
-  exerciseSet: (setId: string) => api.get<ExerciseSet>('/exercises', { params: { setId } }).then(body),
+  exerciseSet: (setId: string, version?: string | null) =>
+    api.get<ExerciseSet>('/exercises', { params: { setId, version } }).then(body),
   /** Null while the video is being rendered. */
   async video(path: string): Promise<Video | null> {
     const { status, data } = await api.get<Video>(path);
     return status === 202 ? null : { ...data, url: api.getUri({ url: data.url }) };
   },
-  search: async (q: string, grade?: Grade) =>
-    body(await api.get<{ results: SearchResult[] }>('/search', { params: { q, grade } })).results,
+  search: async (q: string, grade: Grade, scope: 'grade' | 'all') =>
+    body(await api.get<{ results: SearchResult[] }>('/search', { params: { q, grade, scope } })).results,
 });

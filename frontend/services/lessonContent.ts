@@ -88,21 +88,16 @@ export function createLessonContent(scope: Scope, { cache, reader, catalogues, s
     };
   }
 
-  /** The version asked for, else the latest. Unless it is `exact`, any copy on the device may stand in for it. */
-  function versioned(
-    part: 'quiz' | 'exercises',
-    lessonId: string,
-    asked: string | null | undefined,
-    exact: boolean,
-  ) {
+  /** Exactly the version asked for; else the latest, for which any copy on the device may stand in. */
+  function versioned(part: 'quiz' | 'exercises', lessonId: string, asked?: string | null) {
     const version = asked ?? lessonSource(lessonId).peek()?.versions[part] ?? 'latest';
-    const request = partKey(part, lessonId, version);
+    const key = partKey(part, lessonId, version);
     const copies = cache.keysUnder(partKey(part, lessonId, ''));
     return {
       part,
       lessonId,
-      request,
-      key: exact || copies.includes(request) ? request : (copies[0] ?? request),
+      request: partKey(part, lessonId, asked ?? 'latest'),
+      key: asked || copies.includes(key) ? key : (copies[0] ?? key),
       keyOf: (value: Pool | ExerciseSet) => partKey(part, lessonId, value.version),
       isCurrent: (held: Pool | ExerciseSet) => held.version === version && (held.explained || !isPremium()),
     };
@@ -110,20 +105,16 @@ export function createLessonContent(scope: Scope, { cache, reader, catalogues, s
 
   const poolSource = (lessonId: string, version?: string | null) =>
     reader.source<Pool>(() => ({
-      ...versioned('quiz', lessonId, version, Boolean(version)),
-      request: partKey('quiz', lessonId, version ?? 'latest'),
+      ...versioned('quiz', lessonId, version),
       fields: ['version', 'questions', 'assets'],
       fetch: () => service.pool(lessonId, version),
     }));
 
   const exerciseSource = (lessonId: string, version?: string | null) =>
     reader.source<ExerciseSet>(() => ({
-      ...versioned('exercises', lessonId, version, false),
+      ...versioned('exercises', lessonId, version),
       fields: ['version', 'items', 'assets'],
-      async fetch(held) {
-        const latest = await service.exerciseSet(lessonId);
-        return held && held.version === version && latest.version !== version ? held : latest;
-      },
+      fetch: () => service.exerciseSet(lessonId, version),
     }));
 
   return {
@@ -146,7 +137,8 @@ export function createLessonContent(scope: Scope, { cache, reader, catalogues, s
       if (!outcome.ok) return { status: await reader.explain(outcome.reason, { part: 'video', lessonId }) };
       return outcome.value ? ready(outcome.value) : { status: 'rendering' };
     },
-    search: (q: string, grade?: Grade) => outcomeOf(service.search(q, grade)),
+    search: (q: string, grade: Grade, within: 'grade' | 'all' = 'grade') =>
+      outcomeOf(service.search(q, grade, within)),
     async downloadPdf(lesson: Lesson, kind: Sheet['kind']): Promise<Outcome> {
       const { path } = sheetRef(lesson, kind);
       if (!path) return { ok: false, reason: 'not_found' };

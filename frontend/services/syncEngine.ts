@@ -35,20 +35,24 @@ export function createSyncEngine(scope: Scope, { outbox, history, profiles, refr
   // What the pupil has been told of finished work that is still on the device.
   let told: 'nothingToTell' | 'notYet' | 'saved' = 'nothingToTell';
 
+  /** False when the write must be tried again. */
   async function send(write: Write): Promise<boolean> {
     const outcome = await outcomeOf(service.send(write));
-    const drop = () => void outbox.remove(({ id }) => id === write.id);
-    if (outcome.ok) {
-      if (write.profileId) outbox.mark(write, 'sent');
-      else drop();
-    } else if (isPassing(outcome.reason)) failedTries.set(write.id, (failedTries.get(write.id) ?? 0) + 1);
-    else if (outcome.reason === 'profile_not_found' && write.profileId) profiles.forget(write.profileId);
-    else if (isUsersWork(write)) {
-      outbox.mark(write, 'setAside', outcome.reason);
+    const reason = outcome.ok ? null : outcome.reason;
+    // Reports have a daily cap, which is too long to hold up the sync for.
+    const capped = reason === 'rate_limited' && !write.profileId;
+    if (reason && isPassing(reason) && !capped) {
+      failedTries.set(write.id, (failedTries.get(write.id) ?? 0) + 1);
+      return false;
+    }
+    if (!reason && write.profileId) outbox.mark(write, 'sent');
+    else if (reason === 'profile_not_found' && write.profileId) profiles.forget(write.profileId);
+    else if (reason && isUsersWork(write)) {
+      outbox.mark(write, 'setAside', reason);
       if (isCounted(write)) scope.notify('setAside');
       told = 'nothingToTell';
-    } else drop();
-    return isSettled(outcome);
+    } else void outbox.remove(({ id }) => id === write.id);
+    return true;
   }
 
   /** Oldest first, but a write that keeps failing goes to the back, where it blocks no other. */

@@ -37,7 +37,7 @@ export function createAccountStore(scope: Scope, { outbox, sendWaiting, leave }:
         scope.saveFile({ name, mimeType: 'application/json', content: JSON.stringify(data, null, 2) });
       return outcomeOf(service.exportAll().then(save));
     },
-    requestDeletionCode: () => outcomeOf(service.requestDeletionCode()),
+    requestDeletionCode: (language?: string) => outcomeOf(service.requestDeletionCode(language)),
     async remove(code: string): Promise<Outcome> {
       const outcome = await outcomeOf(service.remove(code));
       if (outcome.ok) await leave();

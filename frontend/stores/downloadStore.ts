@@ -30,7 +30,7 @@ export function createDownloadStore(
   function sourceOf(lesson: Lesson, part: (typeof PARTS)[number]) {
     if (part === 'quiz') return content.poolSource(lesson.id, lesson.versions.quiz);
     return part === 'exercises'
-      ? content.exerciseSource(lesson.id)
+      ? content.exerciseSource(lesson.id, lesson.versions.exercises)
       : content.storedSheet(sheetRef(lesson, part));
   }
 

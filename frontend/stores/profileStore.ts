@@ -16,6 +16,7 @@ export function createProfileStore(scope: Scope, onGone: (profileId: string) => 
   const records = createRecords<{ list: Profile[] }>(scope, 'profiles', ['list']);
   const lastChoice = createRecords<{ id: string }>(scope, 'active', ['id']);
   const share = createSharing<Outcome<Profile[]>>();
+  const tried = new Set<string>();
   let activeId = scope.tabProfile?.get() ?? lastChoice.get(ONLY)?.id;
   if (activeId) scope.tabProfile?.set(activeId);
 
@@ -74,7 +75,13 @@ export function createProfileStore(scope: Scope, onGone: (profileId: string) => 
       void lastChoice.put(ONLY, { id: activeId });
       store.setState(derive());
     },
-    create: (profile: NewProfile) => save(profile.id, service.create(profile)),
+    create({ id, ...fields }: NewProfile): Promise<Outcome<Profile>> {
+      const creating = service.create({ id, ...fields });
+      // An earlier try whose reply was lost has made the profile, and the form may have changed since.
+      const retried = tried.has(id);
+      tried.add(id);
+      return save(id, retried ? creating.then(() => service.update(id, fields)) : creating);
+    },
     update: (profileId: string, change: ProfileChange) => save(profileId, service.update(profileId, change)),
     async remove(profileId: string): Promise<Outcome> {
       const outcome = await outcomeOf(service.remove(profileId));

@@ -1,0 +1,62 @@
+// Answers Axios requests from the in-memory routes, as JSON and with the real API's refusals.
+import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { accountRoutes } from './accountRoutes';
+import { contentRoutes } from './contentRoutes';
+import { Refusal, refuse, type State } from './state';
+import { workRoutes } from './workRoutes';
+
+const ROUTES = Object.entries({ ...accountRoutes, ...contentRoutes, ...workRoutes }).map(
+  ([pattern, route]) => [new RegExp(`^${pattern.replace(':id', '([^/]+)')}$`), route] as const,
+);
+
+function dispatch(
+  state: State,
+  { method = '', url, params, data, headers }: InternalAxiosRequestConfig,
+): unknown {
+  const line = `${method.toUpperCase()} ${url}`;
+  if (line === 'POST /auth/revoke') {
+    state.tokens.delete(new URLSearchParams(data).get('token') ?? '');
+    return {};
+  }
+  const family =
+    state.tokens.get(String(headers.Authorization).replace('Bearer ', '')) ?? refuse(401, 'unauthorized');
+  const [pattern, route] = ROUTES.find(([candidate]) => candidate.test(line)) ?? refuse(404, 'not_found');
+  return route({
+    state,
+    family,
+    id: pattern.exec(line)?.[1] ?? '',
+    query: params ?? {},
+    body: JSON.parse(data ?? '{}'),
+  });
+}
+
+function answer(state: State, config: InternalAxiosRequestConfig): [status: number, body: unknown] {
+  try {
+    const body = dispatch(state, config);
+    return [body === undefined ? 204 : 200, body];
+  } catch (error) {
+    if (error instanceof Refusal) return [error.status, { code: error.code, message: error.message }];
+    if (error instanceof Error && error.name === 'ZodError')
+      return [400, { code: 'invalid_request', message: error.message }];
+    throw error;
+  }
+}
+
+/** Settles as Axios's own adapters do: it throws for a status that the request does not accept. */
+export function respond(
+  config: InternalAxiosRequestConfig,
+  status: number,
+  body: unknown,
+  type = 'application/json',
+) {
+  const data = typeof body === 'string' || ArrayBuffer.isView(body) ? body : (JSON.stringify(body) ?? '');
+  const response = { config, status, statusText: '', headers: { 'content-type': type }, data };
+  if (config.validateStatus?.(status) === false)
+    throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+  return response;
+}
+
+export const createAdapter =
+  (state: State): AxiosAdapter =>
+  async (config) =>
+    respond(config, ...answer(state, config));

@@ -1,0 +1,83 @@
+// An in-memory fake of the API, for tests: an Axios adapter, and the controls that a test needs behind it.
+import { DAY_MS } from '@pupitre/core';
+import { addProfile } from './accountRoutes';
+import { createAdapter } from './adapter';
+import { buildEdition, LESSON_SEEDS } from './seed';
+import type { Family, Purchase, State } from './state';
+
+/** This family starts with two profiles, Léa (4e) and Tom (6e). Any other address is a new account. */
+export const SEEDED_EMAIL = 'martin@example.org';
+
+export type MemoryApi = ReturnType<typeof createMemoryApi>;
+
+export function createMemoryApi({ now = () => Date.now() } = {}) {
+  const editions = new Map(LESSON_SEEDS.map((seed) => [seed.id, [buildEdition(seed, 0)]]));
+  const state: State = { now, editions, families: new Map(), tokens: new Map(), receipts: [], epoch: 1 };
+  let count = 0;
+  const newId = () => `00000000-0000-4000-8000-${String(++count).padStart(12, '0')}`;
+
+  function family(email = SEEDED_EMAIL): Family {
+    const found = state.families.get(email) ?? {
+      account: {
+        id: newId(),
+        authSubject: `mailto:${email}`,
+        email,
+        createdAt: new Date(now()).toISOString(),
+        supportEmail: 'aide@example.org',
+      },
+      profiles: [],
+      deletedProfileIds: new Set(),
+      ledgers: new Map(),
+      receiptIndex: -1,
+      reports: new Map(),
+      diagnostics: new Map(),
+    };
+    state.families.set(email, found);
+    return found;
+  }
+
+  /** A receipt that this API accepts: a month that renews, unless told otherwise. */
+  function receipt(purchase: Partial<Purchase> = {}): string {
+    const id = newId();
+    const expiresAt = new Date(now() + 30 * DAY_MS).toISOString();
+    state.receipts.push([
+      id,
+      { isPremium: true, planMonths: 1, expiresAt, willRenew: true, originalTransactionId: id, ...purchase },
+    ]);
+    return id;
+  }
+
+  addProfile({ state, family: family(), body: { id: newId(), name: 'Léa', grade: '4e' } });
+  addProfile({ state, family: family(), body: { id: newId(), name: 'Tom', grade: '6e' } });
+
+  return {
+    baseUrl: 'http://memory.invalid',
+    adapter: createAdapter(state),
+    family,
+    receipt,
+    /** Returns a bearer token, as the sign-in page would. */
+    signIn(email = SEEDED_EMAIL): string {
+      const token = newId();
+      state.tokens.set(token, family(email));
+      return token;
+    },
+    revoke: (token: string): void => void state.tokens.delete(token),
+    /** As if the family had bought it on another device. */
+    setPremium(purchase: Partial<Purchase> = {}, email = SEEDED_EMAIL): void {
+      receipt(purchase);
+      family(email).receiptIndex = state.receipts.length - 1;
+    },
+    /** Publishes a new version of every part of a lesson, with other answer keys. */
+    revise(lessonId: string): void {
+      const earlier = editions.get(lessonId) ?? [];
+      earlier.push(
+        ...LESSON_SEEDS.filter(({ id }) => id === lessonId).map((seed) => buildEdition(seed, earlier.length)),
+      );
+    },
+    /** As after restoring a backup made before any work was done. */
+    loseHistories(): void {
+      state.epoch += 1;
+      for (const { ledgers } of state.families.values()) ledgers.clear();
+    },
+  };
+}

@@ -1,0 +1,99 @@
+// What the in-memory API holds, and the shape of its routes.
+import {
+  hasPremium,
+  type Account,
+  type Diagnostic,
+  type Entitlement,
+  type ErrorCode,
+  type ExerciseRun,
+  type LessonProgress,
+  type PracticeRun,
+  type Profile,
+  type QuizAttempt,
+  type Report,
+  type RevisionPlan,
+} from '@pupitre/core';
+import type { Edition } from './seed';
+
+/** A profile's records, each with its place in the change feed. */
+export interface Ledger {
+  revision: number;
+  lessons: Map<string, [number, LessonProgress]>;
+  attempts: Map<string, [number, QuizAttempt]>;
+  exerciseRuns: Map<string, [number, ExerciseRun]>;
+  practiceRuns: Map<string, [number, PracticeRun]>;
+  plans: Map<string, [number, RevisionPlan]>;
+}
+
+export type Purchase = Omit<Entitlement, 'accountId' | 'lastVerifiedAt'>;
+
+export interface Family {
+  account: Account;
+  profiles: Profile[];
+  deletedProfileIds: Set<string>;
+  ledgers: Map<string, Ledger>;
+  /** The latest of `receipts` that the family has sent, or -1. */
+  receiptIndex: number;
+  deletionCode?: string;
+  reports: Map<string, Report>;
+  diagnostics: Map<string, Diagnostic>;
+}
+
+export interface State {
+  now(): number;
+  families: Map<string, Family>;
+  tokens: Map<string, Family>;
+  /** For each lesson, every edition ever published, the latest last. */
+  editions: Map<string, Edition[]>;
+  /** In the order issued. */
+  receipts: (readonly [string, Purchase])[];
+  /** Names this life of the histories in their cursors. */
+  epoch: number;
+}
+
+export interface Call {
+  state: State;
+  family: Family;
+  /** The `:id` of the route. */
+  id: string;
+  query: Record<string, string | undefined>;
+  body: unknown;
+}
+
+/** Keyed by method and pattern. A route that returns nothing answers 204. */
+export type Routes = Record<string, (call: Call) => unknown>;
+
+export class Refusal extends Error {
+  readonly status: number;
+  readonly code: ErrorCode;
+
+  constructor(status: number, code: ErrorCode) {
+    super(code);
+    this.status = status;
+    this.code = code;
+  }
+}
+
+export function refuse(status: number, code: ErrorCode): never {
+  throw new Refusal(status, code);
+}
+
+const NOTHING_BOUGHT: Purchase = {
+  isPremium: false,
+  planMonths: null,
+  expiresAt: null,
+  willRenew: false,
+  originalTransactionId: null,
+};
+
+export function entitlementOf({ state, family }: Call): Entitlement {
+  const purchase = state.receipts[family.receiptIndex]?.[1] ?? NOTHING_BOUGHT;
+  const isPremium = hasPremium(purchase, state.now());
+  return {
+    ...purchase,
+    isPremium,
+    willRenew: isPremium && purchase.willRenew,
+    accountId: family.account.id,
+    lastVerifiedAt: new Date(state.now()).toISOString(),
+  };
+}

@@ -1,0 +1,141 @@
+import { DAY_MS, EMPTY_SUMMARY, foldHistory, HOUR_MS } from '@pupitre/core';
+import { attemptSchema, progressPageSchema } from '@pupitre/core/schemas';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { rightAnswer, rightAnswers } from '../support/answers';
+import { BACKENDS, refusal, withBackend } from './backends';
+
+describe.each(BACKENDS)('work on %s', (_, start) => {
+  const { backend, newFamily, time } = withBackend(start);
+
+  async function newPupil(lessonId = 'carres') {
+    const family = await newFamily();
+    const { id: profileId } = await family.addProfile();
+    const pool = await family.content.pool(lessonId);
+    const asked = pool.questions.slice(0, 10);
+    const owned = () => ({ id: randomUUID(), profileId, lessonId });
+    const attempt = (right, fields = {}) => ({
+      ...owned(),
+      poolVersion: pool.version,
+      questionIds: asked.map(({ id }) => id),
+      answers: rightAnswers(asked, right),
+      startedAt: time(-1000),
+      finishedAt: time(),
+      state: 'submitted',
+      ...fields,
+    });
+    const progress = (fields) =>
+      family.send('progress', {
+        ...owned(),
+        videoPositionSec: 0,
+        videoDone: false,
+        sheetOpened: false,
+        lastOpenedAt: time(),
+        ...fields,
+      });
+    return { ...family, profileId, pool, owned, attempt, progress };
+  }
+
+  test('an attempt is marked by the server, once, whatever is sent again', async () => {
+    const { send, attempt, changes, profileId } = await newPupil();
+    const sent = attempt(7, { score: 10 });
+    const stored = attemptSchema.parse(await send('attempt', sent));
+    expect(stored).toMatchObject({ score: 7, total: 10, missed: sent.questionIds.slice(7) });
+    const first = await changes(profileId);
+    expect(first).toMatchObject({ attempts: [stored], lessons: [{ bestQuizPct: 70 }] });
+    expect(await send('attempt', { ...sent, answers: {} })).toEqual(stored);
+    expect(await send('draw', { ...sent, state: 'inProgress' })).toEqual(stored);
+    expect((await changes(profileId, first.syncCursor)).attempts).toEqual([]);
+  });
+
+  test('an attempt is marked against the version that the pupil saw', async () => {
+    const { send, attempt } = await newPupil('cubes');
+    await backend.revise('cubes');
+    expect((await send('attempt', attempt(10))).score).toBe(10);
+    expect(await refusal(send('attempt', attempt(0, { poolVersion: 'ffffffff' })))).toBe('not_found');
+    expect(await refusal(send('attempt', attempt(0, { questionIds: ['inconnue'] })))).toBe('invalid_request');
+  });
+
+  test('an attempt left for a day is abandoned, unless it arrives submitted', async () => {
+    const { send, attempt } = await newPupil();
+    const old = attempt(5, { startedAt: time(-2 * DAY_MS), finishedAt: null });
+    expect((await send('draw', { ...old, state: 'inProgress' })).state).toBe('abandoned');
+    expect(await send('attempt', old)).toMatchObject({ state: 'submitted', score: 5 });
+  });
+
+  test('flags only turn on, and the position follows the latest move, capped at its arrival', async () => {
+    const { progress } = await newPupil();
+    await progress({ sheetOpened: true, videoPositionSec: 2, positionAt: time(DAY_MS) });
+    expect(await progress({ videoPositionSec: 3, positionAt: time(-HOUR_MS) })).toMatchObject({
+      videoPositionSec: 2,
+    });
+    backend.clock.advance(1000);
+    await progress({ videoPositionSec: 1, positionAt: time() });
+    expect(await progress({})).toMatchObject({ videoPositionSec: 1, sheetOpened: true, bestQuizPct: null });
+  });
+
+  test('runs and plans sent twice are in the feed once', async () => {
+    const { send, owned, changes, profileId, pool } = await newPupil();
+    const [question] = pool.questions;
+    const item = {
+      lessonId: pool.id,
+      poolVersion: pool.version,
+      questionId: question.id,
+      answer: rightAnswer(question),
+    };
+    const work = {
+      exerciseRun: {
+        runId: randomUUID(),
+        results: [{ ...owned(), kind: 'blank', correctItems: 1, totalItems: 2, doneAt: time() }],
+      },
+      practiceRun: {
+        ...owned(),
+        kind: 'review',
+        items: [{ ...item, right: false }],
+        startedAt: time(),
+        finishedAt: time(),
+      },
+      plan: {
+        ...owned(),
+        title: 'Contrôle',
+        date: '2030-06-01',
+        lessonIds: [pool.id],
+        createdAt: time(),
+        updatedAt: time(-1000),
+        deleted: true,
+      },
+    };
+    for (const [kind, body] of [...Object.entries(work), ...Object.entries(work)]) await send(kind, body);
+    await send('plan', { ...work.plan, updatedAt: time(), deleted: false });
+    const page = progressPageSchema.parse(await changes(profileId));
+    expect(page).toMatchObject({
+      practiceRuns: [{ items: [{ right: true }] }],
+      plans: [{ deleted: true }],
+      nextCursor: null,
+    });
+    expect(foldHistory(EMPTY_SUMMARY, page).lessons.carres.exercise).toMatchObject({ correct: 1, total: 2 });
+  });
+
+  test('a cursor of another history restarts the feed', async () => {
+    const { send, attempt, changes, profileId } = await newPupil();
+    const { id } = await send('attempt', attempt(1));
+    expect(await changes(profileId, '9.ailleurs')).toMatchObject({ restarted: true, attempts: [{ id }] });
+  });
+
+  test('work for a deleted profile is refused as such', async () => {
+    const { send, attempt, progress, profiles, profileId, addProfile } = await newPupil();
+    await addProfile();
+    await profiles.remove(profileId);
+    expect(await refusal(send('attempt', attempt(1)))).toBe('profile_not_found');
+    expect(await refusal(progress({}))).toBe('profile_not_found');
+  });
+
+  test('reports and diagnostics are taken, unless empty', async () => {
+    const { send, owned } = await newPupil();
+    expect(await send('report', { ...owned(), part: 'quiz', message: 'Une erreur.' })).toBe('');
+    expect(
+      await send('diagnostic', { ...owned(), kind: 'missing', part: 'course', platform: 'ios', at: time() }),
+    ).toBe('');
+    expect(await refusal(send('report', { ...owned(), part: 'quiz', message: ' ' }))).toBe('invalid_request');
+  });
+});
