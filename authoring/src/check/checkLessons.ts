@@ -1,10 +1,11 @@
 // Finds every problem of the lessons at some paths.
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { inspectLesson } from '../compile';
+
 import { lessonFiles } from '../files/lessonFiles';
 import { contentDirOf } from '../files/namedFile';
 import { readText } from '../files/readText';
+import { inspectLessons } from '../inspectLessons';
 import { lessonsOf, readOutline } from '../outline/readOutline';
 import { sortProblems } from '../problems';
 import type { Compilation, OutlineCourse, Problem } from '../types';
@@ -40,19 +41,20 @@ export async function checkLessons(
   const named = [...new Set(targets.flatMap(lessonFiles))];
   const files = named.filter((file) => !(file.endsWith('.yaml') && existsSync(file)));
   const contentDirs = new Set([...named, ...targets].flatMap((target) => contentDirOf(target) ?? []));
-  const outlines = await Promise.all([...contentDirs].map(readOutline));
+  const concerned = (dir: string) => asked(dir) || named.some((file) => path.dirname(file) === dir);
+  const outlines = await Promise.all([...contentDirs].map((dir) => readOutline(dir, concerned)));
   const courses = outlines.flatMap(({ outline }) => outline.courses);
   const problems = outlines.flatMap((read) => read.problems).filter(({ file }) => asked(file));
 
   const checked: SkimmedLesson[] = [];
-  for (const file of files) {
-    const compilation = await inspectLesson(file);
+  for (const compilation of await inspectLessons(files)) {
+    const { file } = compilation;
     problems.push(...compilation.problems, ...(strict ? strictProblems(compilation, courses) : []));
     if (compilation.lesson) checked.push(skim(file, readText(file)));
   }
 
-  const others = courses.flatMap(lessonsOf).filter(({ file, sourceHash }) => sourceHash && !asked(file));
-  const all = [...checked, ...others.map(({ file }) => skim(file))];
+  const others = [...contentDirs].flatMap(lessonFiles).filter((file) => !asked(file));
+  const all = [...checked, ...others.map((file) => skim(file))];
   problems.push(...findTwinIds(checked, all));
   if (strict)
     problems.push(

@@ -1,17 +1,23 @@
-// Evaluates a `Calcul` line: arithmetic and a list of functions, within a time limit.
-import { createContext, Script } from 'node:vm';
-import * as math from 'mathjs';
+// Evaluates a `Calcul` line: one expression, made of arithmetic and a list of functions.
+import { math } from '../mathjs';
 import { AuthorError } from '../problems';
 
 const MAX_LENGTH = 500;
-const MAX_MILLISECONDS = 5000;
+const MAX_COUNTED = 100_000;
 const NODES = /^(Constant|Operator|Parenthesis|Symbol|Function|Array|Conditional)Node$/;
 const FUNCTIONS = new Set(
   `abs sign sqrt cbrt nthRoot pow square cube exp log log2 log10 hypot round floor ceil fix mod gcd lcm
   sin cos tan asin acos atan atan2 sinh cosh tanh factorial combinations permutations erf re im arg conj
-  min max sum prod mean median std variance quantileSeq count det dot cross norm distance number
+  min max sum prod mean median std variance  count det dot cross norm distance number
   bitAnd bitOr bitXor leftShift`.split(/\s+/),
 );
+
+// These two loop as many times as their arguments say.
+const bounded =
+  (count: (...values: [number, number]) => unknown) =>
+  (...values: [number, number]) =>
+    values.every((value) => value <= MAX_COUNTED) ? count(...values) : NaN;
+const scope = { combinations: bounded(math.combinations), permutations: bounded(math.permutations) };
 
 function evaluate(expression: string): unknown {
   const tree = math.parse(expression);
@@ -24,20 +30,15 @@ function evaluate(expression: string): unknown {
       );
     }
   });
-  return tree.evaluate();
+  return tree.evaluate(scope);
 }
-
-// The script is there only for its timeout, which ends a calculation such as combinations(1e15, 1e14).
-const timed = new Script('run()');
-const context = createContext();
 
 export function calculate(expression: string): number {
   if (expression.length > MAX_LENGTH)
     throw new AuthorError(`Ce « Calcul » dépasse ${MAX_LENGTH} caractères.`);
   let result: unknown;
   try {
-    context.run = () => evaluate(expression);
-    result = timed.runInContext(context, { timeout: MAX_MILLISECONDS });
+    result = evaluate(expression);
   } catch (error) {
     if (error instanceof AuthorError) throw error;
   }

@@ -12,7 +12,7 @@ interface NumericAnswer {
 
 /** What follows the number in `2 h 30`, `3 ou 4`, `2π` or `1,2,3` is no unit. */
 const NOT_A_UNIT =
-  /^[\p{N},;:.×*+\-−^√π(=]|^\/\s*\d|^(x|e|h|min|ou|et|à)\s*[-−]?\s*\d{2}|^(x|ou|et|à) |[\\{}±]/u;
+  /^[\p{N},;:.×*+\-−^√π(=]|^[/'’_]\s*\d|^(x|e|h|min|ou|et|à)\s*[-−]?\s*\d{2}|^(x|ou|et|à) |[\\{}±]/u;
 
 function readQuantity(typed: string) {
   const text = typed.trim();

@@ -1,5 +1,5 @@
 // What the readers of one lesson's parts share.
-import type { SheetBlock } from '@pupitre/core';
+
 import type { Nodes, RootContent } from 'mdast';
 import type { Report } from '../problems';
 

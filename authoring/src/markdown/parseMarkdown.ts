@@ -57,8 +57,15 @@ function maskSpan(span: string): string {
 const mask = (source: string) =>
   source.replace(/^[ >]*(?:\||:::).*/gm, (line) => line.replace(FORMULA_OR_CODE, maskSpan));
 
-export const descendants = (node: Nodes): Nodes[] =>
-  'children' in node ? [node, ...node.children.flatMap(descendants)] : [node];
+export function descendants(root: Nodes): Nodes[] {
+  const found: Nodes[] = [];
+  const visit = (node: Nodes) => {
+    found.push(node);
+    if ('children' in node) node.children.forEach(visit);
+  };
+  visit(root);
+  return found;
+}
 
 export const lineOf = (node: Nodes): number => node.position?.start.line ?? 1;
 

@@ -85,7 +85,11 @@ async function readCourse(
 
 export const lessonsOf = (course: OutlineCourse) => course.chapters.flatMap(({ lessons }) => lessons);
 
-export async function readOutline(contentDir: string): Promise<{ outline: Outline; problems: Problem[] }> {
+/** `wanted` limits the reading to some courses, by their folder. */
+export async function readOutline(
+  contentDir: string,
+  wanted: (dir: string) => boolean = () => true,
+): Promise<{ outline: Outline; problems: Problem[] }> {
   const problems: Problem[] = [];
   const { data = [], once } = await readList(
     subjectsSchema,
@@ -104,7 +108,7 @@ export async function readOutline(contentDir: string): Promise<{ outline: Outlin
   for (const grade of GRADES) {
     for (const subject of subjects) {
       const dir = path.resolve(contentDir, grade, subject.id);
-      if (!existsSync(path.join(dir, 'course.yaml'))) continue;
+      if (!wanted(dir) || !existsSync(path.join(dir, 'course.yaml'))) continue;
       const course = await readCourse(dir, grade, subject.id, problems);
       if (course) courses.push(course);
       else unreadable.add(dir);
@@ -113,7 +117,7 @@ export async function readOutline(contentDir: string): Promise<{ outline: Outlin
 
   const listed = new Set(courses.flatMap(lessonsOf).map(({ file }) => file));
   for (const file of subjects.length && isFolder(contentDir) ? lessonFiles(contentDir) : []) {
-    if (listed.has(file) || unreadable.has(path.dirname(file))) continue;
+    if (listed.has(file) || !wanted(path.dirname(file)) || unreadable.has(path.dirname(file))) continue;
     const message = `Aucun course.yaml ne cite cette leçon : rangez-la dans classe/matière et ajoutez « fichier: ${path.basename(file, '.md')} » au course.yaml de ce dossier.`;
     problems.push({ file, line: 1, message });
   }

@@ -27,6 +27,8 @@ const FONT_RANGES: Record<string, () => Promise<unknown>> = {
   'latin-b': () => import('@mathjax/mathjax-newcm-font/js/svg/dynamic/latin-b.js'),
   'latin-i': () => import('@mathjax/mathjax-newcm-font/js/svg/dynamic/latin-i.js'),
   math: () => import('@mathjax/mathjax-newcm-font/js/svg/dynamic/math.js'),
+  monospace: () => import('@mathjax/mathjax-newcm-font/js/svg/dynamic/monospace.js'),
+  'sans-serif': () => import('@mathjax/mathjax-newcm-font/js/svg/dynamic/sans-serif.js'),
   script: () => import('@mathjax/mathjax-newcm-font/js/svg/dynamic/script.js'),
   shapes: () => import('@mathjax/mathjax-newcm-font/js/svg/dynamic/shapes.js'),
   symbols: () => import('@mathjax/mathjax-newcm-font/js/svg/dynamic/symbols.js'),
@@ -36,6 +38,8 @@ const FONT_RANGES: Record<string, () => Promise<unknown>> = {
 
 const MACROS = {
   ...Object.fromEntries([...'NZDQRC'].map((set) => [set, `\\mathbb{${set}}`])),
+  llbracket: '\\mathopen{⟦}',
+  rrbracket: '\\mathclose{⟧}',
   euro: '\\text{€}',
   degree: '^\\circ',
 };
@@ -44,10 +48,12 @@ const ADVICE: [RegExp, string][] = [
   [/^Undefined control sequence (.+)/, 'la commande $1 est inconnue'],
   [/^Unknown environment (.+)/, 'l’environnement $1 est inconnu'],
   [/^Missing argument for (.+)/, 'il manque un argument à $1'],
-  [/.*brace.*/i, 'une accolade n’a pas sa paire'],
+
   [/.*\\(left|right).*/, 'chaque \\left demande un délimiteur et un \\right'],
   [/.*\\(begin|end).*/, 'chaque \\begin demande le \\end du même nom'],
   [/.*(script|exponent).*/i, 'un indice ou un exposant est vide ou doublé ; ajoutez des accolades'],
+  [/.*brace.*/i, 'une accolade n’a pas sa paire'],
+  [/^(.+) allowed only in math mode/, 'sortez $1 de \\text{…}'],
   [/^Misplaced (.+)/, '$1 est mal placé'],
   [/.+/, 'vérifiez sa syntaxe TeX ($&)'],
 ];

@@ -22,7 +22,7 @@ export const inlineKey = (tex: string): string => tex.trim().replace(/\s+/g, ' '
 
 /** The key of a formula shown on its own line, where `\\` starts a new row. */
 export function displayKey(tex: string): string {
-  const key = inlineKey(tex);
+  const key = inlineKey(tex).replace(/\{(align|gather)\*?\}/g, '{$1ed}');
   const rows = key.includes('&') ? 'aligned' : 'gathered';
   const bare = key.includes('\\\\') && !key.includes('\\begin');
   return `\\displaystyle ${bare ? `\\begin{${rows}}${key}\\end{${rows}}` : key}`;

@@ -12,6 +12,9 @@ const WORDS = {
   'error: missing required argument': 'Il manque l’argument',
   'error: required option': 'Il manque l’option',
   ' not specified': '',
+  'error: option': 'Option',
+  'argument missing': 'sans valeur',
+  'is invalid.': 'refusé.',
   'Did you mean': 'Vouliez-vous dire',
 };
 
