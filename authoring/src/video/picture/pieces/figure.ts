@@ -1,0 +1,66 @@
+// A figure that draws itself, part after part: lines are traced and the rest fades in.
+import type { Figure } from '@pupitre/core';
+import { DOMParser, type Element } from '@xmldom/xmldom';
+import { svgPathProperties } from 'svg-path-properties';
+import { COLORS } from '../../../look/colors';
+import { CLOSE_UP } from '../tools/brush';
+import { paintSvg } from '../tools/paintSvg';
+import { card, type Piece, type Room } from './piece';
+
+const PADDING = 18;
+/** A figure that would be narrower than this is never shown whole. */
+const LEAST_WIDTH = 500;
+const PANNED_WIDTH = 1000;
+const DRAWING_SECONDS = 2.4;
+/** How many parts are under way at once. */
+const OVERLAP = 2;
+
+/** The length of a part's longest line, or 0 when tracing would spoil it. */
+function traceLength(part: Element, markup: string): number {
+  if (/<text|dasharray/.test(markup) || !markup.includes('stroke=')) return 0;
+  const paths = [part, ...part.getElementsByTagName('path')].flatMap((path) => path.getAttribute('d') || []);
+  return Math.max(0, ...paths.map((path) => new svgPathProperties(path).getTotalLength()));
+}
+
+/** Gives the figure's SVG at any point of its drawing, from 0 to 1. */
+function animate(svg: string): (progress: number) => string {
+  const root = new DOMParser().parseFromString(svg, 'image/svg+xml').documentElement;
+  const parts = [...(root?.childNodes ?? [])]
+    .filter((node): node is Element => node.nodeType === node.ELEMENT_NODE)
+    .map((part) => ({ markup: part.toString(), length: traceLength(part, part.toString()) }));
+  return (progress) => {
+    const drawn = parts.map(({ markup, length }, index) => {
+      const share = Math.max(0, (progress * (parts.length + OVERLAP - 1) - index) / OVERLAP);
+      if (share >= 1 || markup.startsWith('<defs')) return markup;
+      if (share === 0) return '';
+      const effect = length
+        ? `stroke-dasharray="${length * share} ${length}" fill-opacity="${share}"`
+        : `opacity="${share}"`;
+      return `<g ${effect}>${markup}</g>`;
+    });
+    return `${svg.slice(0, svg.indexOf('>') + 1)}${drawn.join('')}</svg>`;
+  };
+}
+
+/** Whole if it is legible that way, and otherwise taller than the stage, to be panned along. */
+export function figure({ svg, width, height }: Figure, room: Room): Piece {
+  const wholeWidth = Math.floor(
+    Math.min(room.width - 4 * PADDING, ((CLOSE_UP.height - 2 * PADDING) * width) / height),
+  );
+  const shownWidth = wholeWidth >= LEAST_WIDTH ? wholeWidth : PANNED_WIDTH;
+  const size = { width: shownWidth, height: (shownWidth * height) / width };
+  let drawing: ReturnType<typeof animate> | undefined;
+  return card({ ...room, size: PADDING }, { color: COLORS.card, padding: [1.5, 1] }, () => ({
+    ...size,
+    legibility: Infinity,
+    paint({ ctx, clock }, { start, end }, available) {
+      drawing ??= animate(svg);
+      const progress = clock.linear(start + 0.1, Math.min(DRAWING_SECONDS, (end - start) / 2));
+      paintSvg(ctx, progress < 1 ? drawing(progress) : svg, {
+        x: (available - size.width) / 2,
+        y: 0,
+        ...size,
+      });
+    },
+  }));
+}

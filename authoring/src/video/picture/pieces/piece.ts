@@ -1,0 +1,140 @@
+// A piece is something measured and ready to paint. These wrappers frame pieces and keep them within bounds.
+import type { Assets } from '@pupitre/core';
+import { COLORS, TONES } from '../../../look/colors';
+import type { Beat } from '../../types';
+import { at, type Brush, CARD_RADIUS, clipped, fillBox, fillCard, sized, sum } from '../tools/brush';
+
+export interface Piece {
+  width: number;
+  height: number;
+  /** How much it was shrunk below what is legible; 1 or more when it is fine. */
+  legibility: number;
+  /** `width` may exceed the piece's own, when it lines up with its neighbours. */
+  paint(brush: Brush, beat: Beat, width: number): void;
+}
+
+/** What a block is laid out in. */
+export interface Room {
+  assets: Assets;
+  width: number;
+  /** Of the text, in pixels. */
+  size: number;
+}
+
+/** 11 points on a phone held upright. */
+export const LEGIBLE_SIZE = 36;
+
+export const narrowed = (room: Room, by: number): Room => ({ ...room, width: room.width - by });
+export const worstLegibility = (pieces: Piece[]): number =>
+  Math.min(...pieces.map(({ legibility }) => legibility));
+export const widest = (pieces: Piece[]): number => Math.max(0, ...pieces.map(({ width }) => width));
+export const tallest = (pieces: Piece[]): number => Math.max(0, ...pieces.map(({ height }) => height));
+
+export function shrunk(piece: Piece, maxWidth: number, maxHeight = Infinity): Piece {
+  const scale = Math.min(maxWidth / piece.width, maxHeight / piece.height);
+  if (scale >= 1) return piece;
+  return {
+    width: Math.min(maxWidth, piece.width * scale),
+    height: piece.height * scale,
+    legibility: piece.legibility * scale,
+    paint: (brush, beat, width) =>
+      at(brush.ctx, 0, 0, () => {
+        brush.ctx.scale(scale, scale);
+        piece.paint(brush, beat, width / scale);
+      }),
+  };
+}
+
+/** How many times a window must glide to show the whole of something taller. */
+export const glideCount = (height: number, window: number): number =>
+  Math.max(0, Math.ceil((height - window) / (window * 0.75)));
+
+/** Shows a tall piece through a window that glides down it while the voice speaks. */
+export function scrolled(piece: Piece, height: number): Piece {
+  const glides = glideCount(piece.height, height);
+  if (glides === 0) return piece;
+  return {
+    ...piece,
+    height,
+    paint(brush, { start, end }, width) {
+      const { ctx, clock } = brush;
+      const stay = (end - start) / (glides + 1);
+      const done =
+        sum(Array.from({ length: glides }, (_, index) => clock.ease(start + (index + 1) * stay, 0.7))) /
+        glides;
+      const firstView = { start, end: start + stay, captions: [] };
+      clipped(ctx, sized(width, height), CARD_RADIUS, () =>
+        at(ctx, 0, (height - piece.height) * done, () => piece.paint(brush, firstView, width)),
+      );
+      const rail = height - 2 * CARD_RADIUS;
+      const thumb = (rail * height) / piece.height;
+      fillBox(
+        ctx,
+        { x: width - 16, y: CARD_RADIUS + (rail - thumb) * done, width: 8, height: thumb },
+        TONES.primary.fill,
+        4,
+      );
+    },
+  };
+}
+
+export function stacked(pieces: Piece[], gap: number): Piece {
+  const heights = pieces.map(({ height }) => height + gap);
+  return {
+    width: widest(pieces),
+    height: Math.max(0, sum(heights) - gap),
+    legibility: worstLegibility(pieces),
+    paint: (brush, beat, width) =>
+      pieces.forEach((piece, index) =>
+        at(brush.ctx, 0, sum(heights.slice(0, index)), () => piece.paint(brush, beat, width)),
+      ),
+  };
+}
+
+/** Puts a mark, such as a numbered tile, at the left of what `build` lays out in the room that remains. */
+export function marked(mark: Piece, room: Room, build: (room: Room) => Piece): Piece {
+  const indent = mark.width + room.size * 0.42;
+  const body = build(narrowed(room, indent));
+  const height = tallest([mark, body]);
+  return {
+    width: indent + body.width,
+    height,
+    legibility: worstLegibility([mark, body]),
+    paint(brush, beat, width) {
+      at(brush.ctx, 0, (height - mark.height) / 2, () => mark.paint(brush, beat, mark.width));
+      at(brush.ctx, indent, (height - body.height) / 2, () => body.paint(brush, beat, width - indent));
+    },
+  };
+}
+
+interface CardLook {
+  color?: string;
+  stripe?: string;
+  /** Across and down, in em. */
+  padding?: [number, number];
+}
+
+/** A card with no colour of its own is white, and ringed while the voice is on it. */
+export function card(
+  room: Room,
+  { color, stripe, padding = [0.55, 0.36] }: CardLook,
+  build: (room: Room) => Piece,
+): Piece {
+  const [across, down] = [padding[0] * room.size, padding[1] * room.size];
+  const stripeWidth = stripe ? 14 : 0;
+  const margins = 2 * across + stripeWidth;
+  const body = build(narrowed(room, margins));
+  const height = Math.round(body.height + 2 * down);
+  return {
+    width: body.width + margins,
+    height,
+    legibility: body.legibility,
+    paint(brush, beat, width) {
+      const { ctx, clock } = brush;
+      const box = sized(width, height);
+      fillCard(ctx, box, color ?? COLORS.card, color ? 0 : 1 - clock.ease(beat.end));
+      if (stripe) clipped(ctx, box, CARD_RADIUS, () => fillBox(ctx, sized(stripeWidth, height), stripe));
+      at(ctx, across + stripeWidth, down, () => body.paint(brush, beat, width - margins));
+    },
+  };
+}

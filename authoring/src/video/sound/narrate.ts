@@ -1,0 +1,87 @@
+// Records the voice, which sets the time of everything that is shown.
+import { type Caption, plainText } from '@pupitre/core';
+import type { VideoScene } from '../../types';
+import type { TimedScene } from '../types';
+import { captionSentence, splitSentences } from './captions';
+import { spokenFrench } from './spokenFrench';
+import type { Sound, Voice } from './voice';
+
+const SECONDS = {
+  lead: 0.8,
+  cover: 4,
+  sceneLead: 0.5,
+  sentenceGap: 0.15,
+  stepGap: 0.3,
+  pause: 6,
+  ending: 3.5,
+};
+const BYTES_A_SAMPLE = 2;
+
+export interface Narration {
+  sound: Sound;
+  seconds: number;
+  scenes: TimedScene[];
+  captions: Caption[];
+}
+
+/** `readingSeconds` holds, for each step of each scene, the least time that its picture needs. */
+export async function narrate(
+  title: string,
+  script: VideoScene[],
+  readingSeconds: number[][],
+  voice: Voice,
+): Promise<Narration> {
+  const { rate, samples: spokenTitle } = await voice(spokenFrench(title));
+  const track: Buffer[] = [];
+  let now = 0;
+  const play = (samples: Buffer) => {
+    track.push(samples);
+    now += samples.length / BYTES_A_SAMPLE / rate;
+  };
+  const wait = (seconds: number) =>
+    play(Buffer.alloc(Math.max(0, Math.round(seconds * rate)) * BYTES_A_SAMPLE));
+
+  async function say(narration: string): Promise<Caption[]> {
+    const said: Caption[] = [];
+    for (const sentence of splitSentences(narration)) {
+      const start = now;
+      play((await voice(spokenFrench(sentence))).samples);
+      wait(SECONDS.sentenceGap);
+      said.push(...captionSentence(sentence, start, now));
+    }
+    wait(SECONDS.stepGap);
+    return said;
+  }
+
+  wait(SECONDS.lead);
+  play(spokenTitle);
+  wait(Math.max(SECONDS.lead, SECONDS.cover - now));
+
+  const scenes: TimedScene[] = [];
+  for (const [sceneIndex, { title: sceneTitle, steps }] of script.entries()) {
+    const scene: Omit<TimedScene, 'end'> = { title: sceneTitle, start: now, beats: [], pauses: [] };
+    wait(SECONDS.sceneLead);
+    for (const [stepIndex, step] of steps.entries()) {
+      const start = now;
+      const captions = step.kind === 'show' ? await say(step.narration) : [];
+      wait(
+        start +
+          (step.kind === 'pause' ? SECONDS.pause : (readingSeconds[sceneIndex]?.[stepIndex] ?? 0)) -
+          now,
+      );
+      const beat = { start, end: now, captions };
+      scene.beats.push(beat);
+      if (step.kind === 'pause') scene.pauses.push(beat);
+    }
+    wait(SECONDS.sceneLead);
+    scenes.push({ ...scene, end: now });
+  }
+  wait(SECONDS.ending);
+
+  const captions = scenes.flatMap((scene) =>
+    scene.beats
+      .flatMap((beat) => beat.captions)
+      .map((caption, index) => (index ? caption : { ...caption, scene: plainText(scene.title) })),
+  );
+  return { sound: { rate, samples: Buffer.concat(track) }, seconds: now, scenes, captions };
+}
