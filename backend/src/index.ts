@@ -14,3 +14,4 @@ export type { VideoSource } from './services/videoSource';
 export { publishLessons, type PublishReport } from './services/publishService';
 export { stopOnSignal } from './stopOnSignal';
 export { listen } from './http/listen';
+export { renderedVideos } from './services/renderedVideos';

@@ -3,17 +3,14 @@ import { DAY_MS, mergePlan, mergeViewing } from '@pupitre/core';
 import { lessonProgressSchema, practiceRunSchema } from '@pupitre/core/schemas';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { setVideoSeconds } from '../../backend/src/repositories/publicationRepository';
 import { type Pupil, startStudyServer, type StudyServer } from '../support/study';
 
 let server: StudyServer;
 let pupil: Pupil;
 
 beforeAll(async () => {
-  server = await startStudyServer([]);
-  const { changedVideos } = await server.publish([{ id: 'algebre' }]);
-  await setVideoSeconds(server.context.db, changedVideos[0].version, 300);
-  await server.caughtUp();
+  server = await startStudyServer();
+  await server.measureVideo('algebre', 300);
 });
 beforeEach(async () => {
   server.clock.set(Date.now());

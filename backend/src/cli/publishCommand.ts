@@ -1,7 +1,8 @@
 // `lessons publish`.
-import { formatProblem } from '@pupitre/authoring';
 import { Command } from 'commander';
 import { publishLessons } from '../services/publishService';
+import { tellProblems, typedPath } from './lessonsTerminal';
+import { queueMissingVideos } from '../services/renderedVideos';
 import { withDatabase } from './withDatabase';
 
 const LOGGED_STEP = 50;
@@ -18,17 +19,18 @@ export const publishCommand = new Command('publish')
   .option('--content <dossier>', 'le dossier des leçons, à la place de CONTENT_DIR')
   .option('--reviewed-only', 'ne laisse en ligne que les leçons relues par un enseignant')
   .action(({ content, reviewedOnly }: { content?: string; reviewedOnly?: boolean }) =>
-    withDatabase(async ({ db, settings }) => {
-      const contentDir = content ?? settings.contentDir;
+    withDatabase(async ({ db, settings, clock }) => {
+      const contentDir = content === undefined ? settings.contentDir : typedPath(content);
       const report = await publishLessons(db, { contentDir, reviewedOnly, onProgress: showProgress });
       if (report.applied) {
+        await queueMissingVideos({ db, settings, clock });
         const { total, typeset, withdrawn } = report;
         console.log(
           `Leçons en ligne : ${total}. Nouvelles ou modifiées : ${typeset.length}. Retirées : ${withdrawn.length}.`,
         );
       } else {
-        console.error([...report.problems.map(formatProblem), 'Rien n’a été publié.'].join('\n'));
-        process.exitCode = 1;
+        tellProblems(report.problems);
+        console.error('Rien n’a été publié.');
       }
     }),
   );

@@ -5,6 +5,7 @@ import { contentController } from './contentController';
 import { entitlementController } from './entitlementController';
 import { feedbackController } from './feedbackController';
 import { healthController } from './healthController';
+import { pdfController } from './pdfController';
 import { videoController } from './videoController';
 import { pageController } from './pageController';
 import { profileController } from './profileController';
@@ -26,4 +27,5 @@ export const controllers: Controller[] = [
   websiteController,
   healthController,
   videoController,
+  pdfController,
 ];

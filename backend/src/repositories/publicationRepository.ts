@@ -53,11 +53,16 @@ export async function findPart(db: Db, { lessonId, ...key }: PartKey): Promise<B
 }
 
 /** Replaces the estimated length of a video by the measured one. */
-export function setVideoSeconds(db: Db, version: string, seconds: number): Promise<void> {
+export function setVideoSeconds(
+  db: Db,
+  { id, version }: { id: string; version: string },
+  seconds: number,
+): Promise<void> {
   return changePublication(db, async (transaction) => {
     const { numUpdatedRows } = await transaction
       .updateTable('lessons')
       .set({ video_seconds: seconds })
+      .where('id', '=', id)
       .where('video_version', '=', version)
       .where('video_seconds', '<>', seconds)
       .executeTakeFirstOrThrow();

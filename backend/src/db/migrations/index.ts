@@ -3,9 +3,11 @@ import type { Migration } from 'kysely';
 import * as accounts from './001-accounts';
 import * as lessons from './002-lessons';
 import * as work from './003-work';
+import * as videos from './010-videos';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-lessons': lessons,
   '003-work': work,
+  '010-videos': videos,
 };

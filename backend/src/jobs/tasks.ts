@@ -1,0 +1,29 @@
+// Every background job. A task only calls a service.
+import type { TaskList } from 'graphile-worker';
+import type { Context } from '../context';
+import { forgetExpiredCodes } from '../services/codeService';
+import { forgetOldDiagnostics } from '../services/feedbackService';
+import { tidyHistories } from '../services/historyService';
+import { forgetExpiredTokens } from '../services/tokenService';
+import { removeOldMedia, resumeRenders } from '../services/videoUpkeepService';
+
+export const createTasks = (context: Context): TaskList => ({
+  forget_expired_codes: () => forgetExpiredCodes(context),
+  forget_expired_tokens: () => forgetExpiredTokens(context),
+  forget_old_diagnostics: () => forgetOldDiagnostics(context),
+  tidy_histories: () => tidyHistories(context),
+  render_video: (payload) =>
+    context.videoSource.render?.(context, (payload as { lessonId: string }).lessonId),
+  resume_renders: () => resumeRenders(context),
+  remove_old_media: () => removeOldMedia(context),
+});
+
+/** However many workers run, each line fires once. Times are UTC. */
+export const CRONTAB = `
+5 * * * * forget_expired_codes
+15 3 * * * forget_expired_tokens
+25 3 * * * forget_old_diagnostics
+45 * * * * tidy_histories
+* * * * * resume_renders
+35 3 * * * remove_old_media
+`;
