@@ -15,6 +15,10 @@ test.each([
   expect(branches(expression)).toHaveLength(count);
 });
 
+test.each(['zeros(9, 9)', 'sum(1:9)', 'x = 2', '0,5*x', 'n + 1'])('%s is refused', (expression) => {
+  expect(() => branches(expression)).toThrow('ne se calcule pas');
+});
+
 test('a curve reaches the very edge of its domain', () => {
   const [[[x, y]]] = branches('sqrt(x - 0.123)');
   expect(x).toBeCloseTo(0.123, 6);

@@ -1,5 +1,5 @@
 // Turns an author's expression into points, with a gap wherever the function jumps or is undefined.
-import { compile } from 'mathjs/number';
+import { math } from '../../mathjs';
 import { pairs, steps, type Point } from '../drawing/plane';
 import { FigureError, type KeyPath } from '../FigureError';
 
@@ -7,6 +7,20 @@ type RealFunction = (value: number) => number;
 
 const SAMPLES = 480;
 const BISECTIONS = 30;
+
+const NODES = /^(Constant|Operator|Parenthesis|Symbol|Function|Conditional|Relational)Node$/;
+const NAMES =
+  /^(x|n|e|pi|ln|log(2|10)?|exp|sqrt|cbrt|nthRoot|pow|abs|sign|floor|ceil|round|mod|min|max|a?(sin|cos|tan)h?|factorial|combinations|gamma|erf)$/;
+
+/** Only arithmetic and the usual functions: mathjs could also build huge matrices or change its own settings. */
+function compile(expression: string) {
+  const tree = math.parse(expression);
+  tree.traverse((node) => {
+    if (!NODES.test(node.type) || (math.isSymbolNode(node) && !NAMES.test(node.name)))
+      throw new SyntaxError('Not arithmetic');
+  });
+  return tree.compile();
+}
 
 export function readFunction(expression: string, variable: 'x' | 'n', path: KeyPath): RealFunction {
   const guarded = <T>(compute: () => T): T => {
@@ -24,6 +38,7 @@ export function readFunction(expression: string, variable: 'x' | 'n', path: KeyP
   return (value) =>
     guarded(() => {
       const result: unknown = compiled.evaluate(scope.set(variable, value));
+      if (math.isComplex(result)) return NaN;
       if (typeof result !== 'number') throw new TypeError('Not a number');
       return result;
     });
