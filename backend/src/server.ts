@@ -10,6 +10,7 @@ import { ApiError } from './errors/ApiError';
 import { handleError } from './errors/handleError';
 import type { App } from './http/app';
 import { guardRoutes } from './http/guardRoutes';
+import { startWorker } from './jobs/worker';
 import { createLibrary } from './library/library';
 
 const BODY_LIMIT_BYTES = 128 * 1024;
@@ -35,6 +36,13 @@ async function allowOtherWebsites(app: App, redirectUris: string[]) {
     exposedHeaders: ['etag', 'content-disposition', 'retry-after'],
     maxAge: 7200,
   });
+}
+
+/** Closing hooks run last to first: requests finish, then jobs, and then the database closes. */
+function workAlongside(app: App, context: Context) {
+  let worker: ReturnType<typeof startWorker> | undefined;
+  app.addHook('onListen', async () => void (await (worker = startWorker(context))));
+  app.addHook('onClose', async () => (await worker)?.stop());
 }
 
 export async function createServer(parts: ServerParts): Promise<Server> {
@@ -69,8 +77,11 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
     done();
   });
+  // Without this, a stop would wait for each connection that was busy to time out.
+  app.addHook('preClose', async () => void (app.server.keepAliveTimeout = 1));
   app.addHook('onClose', () => db.destroy());
   app.addHook('onClose', () => context.library.close());
+  if (settings.runWorker) workAlongside(app, context);
 
   await allowOtherWebsites(app, settings.extraRedirectUris);
   guardRoutes(app, context);

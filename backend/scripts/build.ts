@@ -1,0 +1,24 @@
+// Bundles the workspaces' TypeScript into backend/dist. Libraries stay in node_modules.
+import { build, type Plugin } from 'esbuild';
+import { rm } from 'node:fs/promises';
+
+const leaveLibrariesOut: Plugin = {
+  name: 'leave-libraries-out',
+  setup: (bundler) =>
+    bundler.onResolve({ filter: /^[^./]/ }, ({ path }) =>
+      path.startsWith('@pupitre/') ? null : { external: true },
+    ),
+};
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['./src/main.ts'],
+  outdir: 'dist',
+  bundle: true,
+  splitting: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  plugins: [leaveLibrariesOut],
+  logLevel: 'info',
+});

@@ -1,0 +1,28 @@
+// /me: the signed-in account.
+import { accountSchema } from '@pupitre/core/schemas';
+import { z } from 'zod';
+import type { Controller } from '../http/app';
+import { requesterOf } from '../pages/language';
+import { readAccount, removeAccount, sendDeletionCode } from '../services/accountService';
+import { exportAccount } from '../services/exportService';
+
+export const accountController: Controller = (app, context) => {
+  app.get('/me', { schema: { response: { 200: accountSchema } } }, ({ caller }) =>
+    readAccount(context, caller.accountId),
+  );
+
+  app.get('/me/export', async ({ caller }, reply) => {
+    const everything = await exportAccount(context, caller.accountId);
+    return reply.header('content-disposition', 'attachment; filename="pupitre.json"').send(everything);
+  });
+
+  app.post('/me/deletion-code', async (request, reply) => {
+    await sendDeletionCode(context, request.caller.accountId, requesterOf(request));
+    return reply.code(204).send();
+  });
+
+  app.delete('/me', { schema: { body: z.object({ code: z.string().max(100) }) } }, async (request, reply) => {
+    await removeAccount(context, request.caller.accountId, request.body.code);
+    return reply.code(204).send();
+  });
+};

@@ -1,0 +1,59 @@
+// Rows of accounts, their sign-ins, profiles and purchases.
+import type { Grade, PlanMonths } from '@pupitre/core';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+export type CodePurpose = 'signIn' | 'deletion';
+export type LimitKind = 'codeToAddress' | 'codeFromNetwork' | 'wrongTry';
+
+export interface AccountTables {
+  accounts: {
+    id: Generated<string>;
+    email: string;
+    created_at: Date;
+    /** The end of an operator's gift. */
+    granted_until: Date | null;
+    /** The latest end among the gift and the purchases, kept here so that a request reads one row. */
+    premium_until: Date | null;
+  };
+  mail_codes: {
+    address_hash: Buffer;
+    purpose: CodePurpose;
+    code_hash: Buffer;
+    wrong_tries: number;
+    expires_at: Date;
+  };
+  /** What counts towards a rate limit, until it expires. */
+  limit_events: { id: Generated<string>; subject_hash: Buffer; kind: LimitKind; expires_at: Date };
+  authorization_codes: {
+    code_hash: Buffer;
+    account_id: string;
+    redirect_uri: string;
+    code_challenge: string;
+    expires_at: Date;
+  };
+  tokens: { token_hash: Buffer; account_id: string; expires_at: Date };
+  profiles: {
+    id: string;
+    account_id: string;
+    position: GeneratedAlways<string>;
+    name: string;
+    grade: Grade;
+    specialities: string[];
+    avatar_color: string;
+    created_at: Date;
+    /** Counts the profile's stored writes. pg reads a bigint as text. */
+    revision: Generated<string>;
+  };
+  /** Keeps a late repeat of a creation from bringing a profile back. */
+  deleted_profiles: { id: string; account_id: string };
+  /** A purchase outlives its account, so that a refund is remembered. */
+  purchases: {
+    original_transaction_id: string;
+    account_id: string | null;
+    plan_months: PlanMonths;
+    expires_at: Date;
+    will_renew: boolean;
+    refunded: boolean;
+    signed_at: Date;
+  };
+}

@@ -1,0 +1,33 @@
+// The one error that services throw to refuse a request.
+import type { ErrorCode } from '@pupitre/core';
+
+const STATUS: Record<ErrorCode, number> = {
+  invalid_request: 400,
+  invalid_receipt: 400,
+  wrong_code: 400,
+  unauthorized: 401,
+  premium_required: 403,
+  not_found: 404,
+  profile_not_found: 404,
+  profile_limit: 409,
+  last_profile: 409,
+  conflict: 409,
+  receipt_in_use: 409,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  mail_failed: 502,
+  unavailable: 503,
+};
+
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message);
+    this.status = STATUS[code];
+  }
+}

@@ -1,0 +1,18 @@
+// Closes every route that is not listed as public, before its body is read.
+import type { FastifyRequest } from 'fastify';
+import { PUBLIC_ROUTES } from '../config/publicRoutes';
+import type { Context } from '../context';
+import { identifyCaller } from '../services/tokenService';
+import type { App } from './app';
+
+export function guardRoutes(app: App, context: Context): void {
+  async function requireBearer(request: FastifyRequest) {
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    request.caller = await identifyCaller(context, token);
+  }
+
+  app.decorateRequest('caller');
+  app.addHook('onRoute', (route) => {
+    if (!PUBLIC_ROUTES.has(route.url)) route.onRequest = [requireBearer, route.onRequest ?? []].flat();
+  });
+}

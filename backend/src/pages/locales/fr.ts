@@ -1,0 +1,107 @@
+// The French words of the server's pages and mails.
+export const fr = {
+  languageName: 'Français',
+  languageSwitch: 'Langue',
+  privacyLink: 'Confidentialité',
+  promise: 'Sans publicité ni traceur.',
+  signIn: {
+    title: 'Connecte-toi',
+    lead: 'Pas de mot de passe : tu reçois un code par e-mail.',
+  },
+  create: {
+    title: 'Crée ton compte',
+    lead: 'Une seule adresse pour toute la famille. Si tu as moins de 15 ans, demande à un parent d’indiquer la sienne.',
+  },
+  address: {
+    label: 'Adresse e-mail',
+    example: 'prenom@exemple.fr',
+    submit: 'Recevoir un code',
+    haveCode: 'J’ai déjà un code',
+  },
+  code: {
+    title: 'Regarde tes e-mails',
+    lead: 'Saisis le code envoyé à',
+    label: 'Code à 6 chiffres',
+    hint: 'Il est valable 10 minutes. Pense à regarder dans les courriers indésirables.',
+    submit: 'Continuer',
+    resend: 'Renvoyer un code',
+    resentNotice: 'Nouveau code envoyé. Il remplace le précédent.',
+    restart: 'Changer d’adresse',
+  },
+  problems: {
+    badAddress: 'Vérifie cette adresse : elle doit ressembler à prenom@exemple.fr.',
+    unreadableCode: 'Le code compte 6 chiffres.',
+    wrongCode: 'Ce n’est pas le bon code. Vérifie le dernier e-mail reçu.',
+    expiredCode: 'Ce code n’est plus valable. Demandes-en un nouveau.',
+    tooManyCodes: 'Trop de codes ont été demandés. Utilise le dernier reçu, ou réessaie dans une heure.',
+    tooManyTries: 'Trop d’essais pour cette adresse. Réessaie demain.',
+    mailFailed: 'L’e-mail n’a pas pu partir. Vérifie l’adresse et réessaie.',
+  },
+  badLink: {
+    title: 'Ce lien ne fonctionne pas',
+    lead: 'Ferme cette page, puis relance la connexion depuis Pupitre.',
+  },
+  unavailable: {
+    title: 'Pupitre est indisponible',
+    lead: 'Le problème vient de chez nous. Recharge cette page dans un instant.',
+  },
+  mail: {
+    validity: 'Ce code est valable 10 minutes. Ne le donne à personne.',
+    signIn: {
+      subject: 'est ton code de connexion Pupitre',
+      lead: 'Voici ton code pour te connecter à Pupitre :',
+      notYou: 'Tu n’as rien demandé ? Tu peux ignorer ce message.',
+    },
+    deletion: {
+      subject: 'est le code pour supprimer ton compte Pupitre',
+      lead: 'Voici le code pour supprimer définitivement ton compte Pupitre, ses profils et tous leurs résultats :',
+      notYou: 'Tu n’as rien demandé ? Sans ce code, rien ne sera supprimé.',
+    },
+  },
+  privacy: {
+    title: 'Confidentialité',
+    lead: 'Pupitre s’adresse à des élèves, souvent mineurs. Nous gardons le strict nécessaire pour réviser, et rien d’autre.',
+    sections: [
+      {
+        heading: 'Ce que nous gardons',
+        points: [
+          'L’adresse e-mail du compte, pour envoyer les codes.',
+          'Pour chaque profil : un prénom ou un surnom, la classe et les spécialités.',
+          'Le travail de chaque profil : leçons ouvertes, avancée des vidéos, réponses, scores et plans de révision.',
+          'La formule, l’échéance et la référence de l’abonnement. Nous ne voyons jamais de carte bancaire.',
+          'Les erreurs signalées dans les leçons, et les contenus qui n’ont pas pu s’afficher.',
+        ],
+      },
+      {
+        heading: 'Ce que nous ne faisons pas',
+        points: [
+          'Aucune publicité, aucun traceur, aucune mesure d’audience.',
+          'Aucune donnée vendue ou cédée.',
+          'L’application ne contacte que notre serveur et, pour l’abonnement, la boutique du téléphone.',
+        ],
+      },
+      {
+        heading: 'Pendant combien de temps',
+        points: [
+          'Le compte et les profils restent jusqu’à leur suppression.',
+          'Un appareil inutilisé pendant 90 jours est déconnecté.',
+          'Un seul cookie retient l’adresse saisie pendant 10 minutes, le temps de lire le code.',
+          'Contre les abus, une empreinte de l’adresse e-mail et de l’adresse IP est gardée environ un jour.',
+          'Après la suppression du compte, seule la trace d’un achat reste, sans nom ni adresse.',
+        ],
+      },
+      {
+        heading: 'Tes droits',
+        points: [
+          'Dans l’onglet Compte, tu peux exporter toutes les données de la famille ou supprimer le compte.',
+          'Un profil se modifie ou se supprime à tout moment, avec tout son travail.',
+          'Avant 15 ans, crée le compte avec un parent.',
+          'En cas de désaccord, tu peux t’adresser à la CNIL.',
+        ],
+      },
+    ],
+    contact: 'Une question ? Écris à',
+  },
+};
+
+export type Words = typeof fr;

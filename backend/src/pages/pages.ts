@@ -1,0 +1,49 @@
+// Answers a request with one of the server's pages.
+import type { FastifyReply } from 'fastify';
+import { renderView, type View } from './files';
+import { languageOf, queryOf, WORDS } from './language';
+import type { Words } from './locales/fr';
+
+type Problem = keyof Words['problems'];
+
+interface Form {
+  email?: string;
+  problem?: Problem;
+}
+
+const STATUS: Partial<Record<Problem, number>> = { tooManyCodes: 429, tooManyTries: 429, mailFailed: 503 };
+
+function show(
+  reply: FastifyReply,
+  view: View,
+  values: (words: Words) => { title: string },
+  problem?: Problem,
+) {
+  const language = languageOf(reply.request);
+  const words = WORDS[language];
+  const languages = Object.entries(WORDS).map(([code, { languageName }]) => {
+    const query = queryOf(reply.request);
+    query.set('ui_locales', code);
+    return { code, languageName, href: `?${query}`, current: code === language };
+  });
+  if (problem) reply.code(STATUS[problem] ?? 400);
+  const page = { ...values(words), words, language, languages, problem: problem && words.problems[problem] };
+  return reply.type('text/html; charset=utf-8').send(renderView(view, page));
+}
+
+export const showAddressForm = (reply: FastifyReply, { prompt, email, problem }: Form & { prompt: string }) =>
+  show(
+    reply,
+    'address',
+    (words) => ({ ...words[prompt === 'create' ? 'create' : 'signIn'], email }),
+    problem,
+  );
+
+export const showCodeForm = (reply: FastifyReply, { email, resent, problem }: Form & { resent?: boolean }) =>
+  show(reply, 'code', (words) => ({ ...words.code, email, resent }), problem);
+
+export const showProblem = (reply: FastifyReply, kind: 'badLink' | 'unavailable') =>
+  show(reply, 'problem', (words) => words[kind]);
+
+export const showPrivacy = (reply: FastifyReply, supportEmail: string) =>
+  show(reply, 'privacy', (words) => ({ ...words.privacy, supportEmail }));

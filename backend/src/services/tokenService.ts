@@ -1,0 +1,45 @@
+// Who is calling: bearer tokens, good for 90 days from their last use.
+import { DAY_MS, HOUR_MS } from '@pupitre/core';
+import type { Context } from '../context';
+import { ApiError } from '../errors/ApiError';
+import {
+  deleteExpiredTokens,
+  deleteToken,
+  extendToken,
+  findBearer,
+  insertToken,
+} from '../repositories/tokenRepository';
+
+const TOKEN_LIFETIME_MS = 90 * DAY_MS;
+// A use is recorded at most this often, so that requests do not each write.
+const RENEWAL_STEP_MS = HOUR_MS;
+
+export interface Caller {
+  accountId: string;
+  premium: boolean;
+}
+
+export const signInRequired = () => new ApiError('unauthorized', 'Sign in to continue.');
+
+export async function identifyCaller(
+  { db, pool, clock }: Context,
+  token: string | undefined,
+): Promise<Caller> {
+  const now = clock.now();
+  const expiry = now + TOKEN_LIFETIME_MS;
+  const bearer = token && (await findBearer(pool, token, now, expiry - RENEWAL_STEP_MS));
+  if (!bearer) throw signInRequired();
+  if (bearer.renew) await extendToken(db, token, new Date(expiry));
+  return { accountId: bearer.account_id, premium: bearer.premium === true };
+}
+
+export function requirePremium(caller: Caller): void {
+  if (!caller.premium) throw new ApiError('premium_required', 'This needs a premium subscription.');
+}
+
+export const keepToken = ({ db, clock }: Context, token: string, accountId: string) =>
+  insertToken(db, token, accountId, new Date(clock.now() + TOKEN_LIFETIME_MS));
+
+export const revokeToken = ({ db }: Context, token: string) => deleteToken(db, token);
+
+export const forgetExpiredTokens = ({ db, clock }: Context) => deleteExpiredTokens(db, new Date(clock.now()));
