@@ -1,0 +1,2 @@
+// The app's own bundler settings.
+module.exports = require('../frontend/metro.config');

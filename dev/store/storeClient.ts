@@ -1,0 +1,23 @@
+// Calls the stand-in store as one of its customers: from the app, the test login or a test.
+import type { PlanMonths } from '@pupitre/core';
+import type { Plan, PurchaseResult } from '@pupitre/frontend/types/billing';
+import axios from 'axios';
+import type { Control } from './store';
+
+/** The store answers under the dev backend's address, so whatever reaches the API reaches it. */
+export const STORE_PATH = '/dev-store';
+/** Where a device keeps its store user. */
+export const CUSTOMER_KEY = 'stand-in-store/customer';
+
+export function createStoreClient(apiUrl: string, customerId: string) {
+  const pageUrl = `${apiUrl}${STORE_PATH}/${customerId}`;
+  const http = axios.create({ baseURL: pageUrl, timeout: 10_000, proxy: false });
+  return {
+    pageUrl,
+    getPlans: async () => (await http.get<Plan[]>('plans')).data,
+    purchase: async (planMonths: PlanMonths) =>
+      (await http.post<PurchaseResult>('purchases', { planMonths })).data,
+    restore: async () => (await http.get<string[]>('receipts')).data,
+    control: async (control: Control) => void (await http.post('', { control })),
+  };
+}
