@@ -1,0 +1,139 @@
+// The server in production: failures, logs, jobs, stops and neighbours.
+import { createLogger, startWorker } from '@pupitre/backend';
+import { DAY_MS } from '@pupitre/core';
+import { randomBytes } from 'node:crypto';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { administer } from '../../dev/server/databases';
+import { latestCode, openSignIn, postForm } from '../../dev/server/testLogin';
+import { createClient } from '../support/client';
+import { createTestDatabase } from '../support/database';
+import { newAddress } from '../support/family';
+import { startTestServer, type TestServer } from '../support/server';
+
+const lines: string[] = [];
+let database: Awaited<ReturnType<typeof createTestDatabase>>;
+let env: Record<string, string>;
+let one: TestServer;
+let two: TestServer;
+
+// Both start at once, on an empty database.
+beforeAll(async () => {
+  database = await createTestDatabase();
+  env = { DATABASE_URL: database.url, SECRET_KEY: randomBytes(32).toString('hex'), DATABASE_POOL_SIZE: '2' };
+  const log = createLogger('info', { write: (line) => void lines.push(line) });
+  [one, two] = await Promise.all([
+    startTestServer({ env, log }),
+    startTestServer({ env: { ...env, TRUST_PROXY: '127.0.0.1' }, log }),
+  ]);
+});
+afterAll(async () => {
+  await Promise.all([one.stop(), two.stop()]);
+  await database.drop();
+});
+
+const count = async (rows: string) =>
+  (await one.context.pool.query(`select count(*)::int from ${rows}`)).rows[0].count;
+
+test('two servers share codes, limits, tokens and sign-outs', async () => {
+  const { email, token } = await one.signIn();
+  const statuses = [];
+  for (const { url } of [two, one, two, one, two])
+    statuses.push((await openSignIn(url).askForCode(email)).status);
+  expect(statuses).toEqual([200, 200, 200, 200, 429]);
+  expect((await openSignIn(two.url).enterCode(email, latestCode(one.mails, email))).status).toBe(303);
+
+  const elsewhere = createClient(two.url, token);
+  expect((await elsewhere.get('/me')).status).toBe(200);
+  await postForm(`${one.url}/auth/revoke`, { token });
+  expect((await elsewhere.get('/me')).status).toBe(401);
+});
+
+test('a forwarded address is believed only from a trusted proxy', async () => {
+  async function networksAfter({ url }: TestServer, forwarded: string) {
+    await postForm(
+      openSignIn(url).pageUrl,
+      { step: 'send', email: newAddress() },
+      { 'x-forwarded-for': forwarded },
+    );
+    return count("(select distinct subject_hash from limit_events where kind = 'codeFromNetwork') networks");
+  }
+  expect([
+    await networksAfter(one, '192.0.2.1'),
+    await networksAfter(one, '192.0.2.2'),
+    await networksAfter(two, '192.0.2.3'),
+  ]).toEqual([1, 1, 2]);
+});
+
+test('the server is not healthy while no lesson is published', async () => {
+  expect((await one.anonymous.get('/health')).status).toBe(503);
+});
+
+test('malformed and oversized requests get the one error shape', async () => {
+  const family = await one.signIn();
+  const answers = [
+    await family.post('/profiles', { name: 'a'.repeat(140_000) }),
+    await family.send('POST', '/profiles', undefined, { 'content-type': 'application/json' }),
+    await family.send('POST', '/profiles', {}, { 'content-type': 'image/png' }),
+    await family.delete('/profiles/%E0%A4%A'),
+    await family.get('/nowhere'),
+  ];
+  const codes = ['too_large', 'invalid_request', 'invalid_request', 'invalid_request', 'not_found'];
+  expect(answers.map(({ body }) => body)).toEqual(
+    codes.map((code) => ({ code, message: expect.any(String) })),
+  );
+});
+
+test('a lost database gives 503 and no sign-out, and the server recovers by itself', async () => {
+  const family = await one.signIn();
+  const name = new URL(database.url).pathname.slice(1);
+  await administer(database.url, `alter database ${name} allow_connections false`);
+  await administer(
+    database.url,
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+  );
+  const during = await family.get('/me');
+  await administer(database.url, `alter database ${name} allow_connections true`);
+  expect(during).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  expect((await family.get('/me')).status).toBe(200);
+});
+
+test('logs name routes, and hold no token, code, query or address', async () => {
+  const family = await one.signIn();
+  const code = latestCode(one.mails, family.email);
+  await family.get('/me?signature=confidential');
+  await family.get('/confidential');
+  vi.spyOn(one.context.mailer, 'send').mockRejectedValueOnce(new Error(`550 <${family.email}> is unknown`));
+  await family.post('/me/deletion-code');
+
+  const log = lines.join('');
+  expect(log).toContain('"route":"/auth/token"');
+  expect(log).toContain('550 <[address]> is unknown');
+  for (const secret of [family.token, family.email, `\\b${code}\\b`, 'confidential', 'code_challenge'])
+    expect(log).not.toMatch(new RegExp(secret));
+});
+
+test('a stop lets a request finish', async () => {
+  let stopped: Promise<void> | undefined;
+  async function send() {
+    stopped = server.stop();
+    await expect.poll(() => server.app.server.listening).toBe(false);
+  }
+  const server = await startTestServer({ env, mailer: { send } });
+  expect((await openSignIn(server.url).askForCode(newAddress())).status).toBe(200);
+  await stopped;
+});
+
+test('two workers clean up what has expired, and nothing else', async () => {
+  await one.signIn();
+  await openSignIn(one.url).askForCode(newAddress());
+  for (const { clock } of [one, two]) clock.advance(91 * DAY_MS);
+  const recent = await one.signIn();
+  for (const { context } of [one, two]) onTestFinished((await startWorker(context)).stop);
+
+  await one.context.pool.query(
+    "select graphile_worker.add_job('forget_expired_codes'), graphile_worker.add_job('forget_expired_tokens')",
+  );
+  const left = () => Promise.all(['tokens', 'mail_codes', 'limit_events'].map(count));
+  await expect.poll(left, { timeout: 20_000 }).toEqual([1, 0, 2]);
+  expect((await recent.get('/me')).status).toBe(200);
+});
