@@ -11,7 +11,7 @@ import { createScope, type Scope } from './scope';
 import { openShelf } from './shelf';
 import { openStorage, ownKey } from './storage';
 
-export const SESSION_KEY = 'session';
+const SESSION_KEY = 'session';
 
 interface Opened {
   session: Session | null;
@@ -52,13 +52,14 @@ export async function createDevice(parts: DeviceParts) {
   const store = createStore(() => current.data);
   void current.data.wake();
 
-  async function close(options: { keepWork: boolean; alongWith: string[] }): Promise<void> {
+  async function changeTo(
+    session: Session | null,
+    { keepWork = true, alongWith = [] as string[] } = {},
+  ): Promise<void> {
+    const sameAccount = session?.accountId === current.session?.accountId;
     current.scope.stop();
-    await current.scope.shelf.close(options);
-    parts.tabProfile?.set('');
-  }
-
-  async function enter(session: Session | null): Promise<void> {
+    await current.scope.shelf.close(sameAccount ? 'all' : keepWork ? 'work' : 'nothing', alongWith);
+    if (!sameAccount) parts.tabProfile?.set('');
     current = await open(session);
     store.setState(current.data, true);
     void current.data.wake();
@@ -70,8 +71,7 @@ export async function createDevice(parts: DeviceParts) {
       // Another tab may have signed in since: that sign-in is not this one's to end.
       const stored = await storedSession();
       const successor = stored?.token === session?.token ? null : stored;
-      await close({ keepWork: how === 'refused', alongWith: successor ? [] : [SESSION_KEY] });
-      await enter(successor);
+      await changeTo(successor, { keepWork: how === 'refused', alongWith: successor ? [] : [SESSION_KEY] });
       if (how === 'refused' && !successor) parts.notify('signedOut');
     });
   }
@@ -79,9 +79,8 @@ export async function createDevice(parts: DeviceParts) {
   async function signInWith(token: string): Promise<void> {
     const session = { token, accountId: (await auth.owner(token)).id };
     await inTurn(async () => {
-      await close({ keepWork: true, alongWith: [SESSION_KEY] });
       if (!(await storage.write(SESSION_KEY, session))) parts.notify('saveFailed');
-      await enter(session);
+      await changeTo(session);
     });
   }
 
@@ -104,9 +103,7 @@ export async function createDevice(parts: DeviceParts) {
         if (key === null) return;
         if (key !== SESSION_KEY) return current.scope.shelf.changedElsewhere(key);
         const stored = await storedSession();
-        if (stored?.token === current.session?.token) return;
-        await close({ keepWork: true, alongWith: [] });
-        await enter(stored);
+        if (stored?.token !== current.session?.token) await changeTo(stored);
       }),
     stop: (): void => current.scope.stop(),
   };

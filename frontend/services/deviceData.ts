@@ -33,7 +33,7 @@ export function createDeviceData(scope: Scope, languageStore: LanguageStore, lea
   const account = createAccountStore(scope, { outbox, sendWaiting: sync.send, leave });
 
   const cache = createCacheStore(scope, isNeeded);
-  const subscription = createSubscriptionStore(scope);
+  const subscription = createSubscriptionStore(scope, sync.now);
   const reader = createContentReader(cache, subscription, feedback);
   const catalogues = createCatalogueStore(scope, cache, reader);
   const content = createLessonContent(scope, { cache, reader, catalogues, subscription });

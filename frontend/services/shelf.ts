@@ -80,9 +80,9 @@ export async function openShelf(storage: Storage, accountId: string | null) {
       if (!unsaved.has(key)) for (const follower of followers) follower(key, value);
     },
     /** `alongWith` are keys of the storage that go in the same step, so that a crash leaves all or none. */
-    close({ keepWork, alongWith }: { keepWork: boolean; alongWith: string[] }): Promise<void> {
+    close(keep: 'all' | 'work' | 'nothing', alongWith: string[]): Promise<void> {
       open = false;
-      const stays = (key: string) => keepWork && isIrreplaceable(key);
+      const stays = (key: string) => keep === 'all' || (keep === 'work' && isIrreplaceable(key));
       return inTurn(async () => {
         await storage.remove([...alongWith, ...rooted((await listKeys()).filter((key) => !stays(key)))]);
         for (const [key, value] of unsaved) if (stays(key)) await storage.write(root + key, value);

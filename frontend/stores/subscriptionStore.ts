@@ -21,14 +21,15 @@ const RECHECK_WAIT_MS = 1000;
 
 export type SubscriptionStore = ReturnType<typeof createSubscriptionStore>;
 
-export function createSubscriptionStore(scope: Scope) {
+/** `syncNow` calls `refresh` until it succeeds. */
+export function createSubscriptionStore(scope: Scope, syncNow: () => Promise<void>) {
   const { billing, clock } = scope;
   const service = entitlementService(scope.api);
   const held = createRecords<HeldEntitlement>(scope, 'entitlement', ['entitlement', 'elapsedMs', 'seenAt']);
   const unverified = createRecords<{ receipt: string }>(scope, 'receipt', ['receipt']);
   const share = createSharing<Outcome<Entitlement>>();
   let verifiedReceipts = 0;
-  // Renewals and refunds reach the server as the store's receipts, sent at launch and at expiry.
+  // Renewals and refunds reach the server as the store's receipts, sent at launch, at expiry and after a visit.
   let storeReceiptsDue = true;
   let cancelTick = () => {};
 
@@ -55,7 +56,7 @@ export function createSubscriptionStore(scope: Scope) {
     void held.put(ONLY, ageEntitlement(last, clock.now()));
     if (before !== 'premium' || access() === 'premium') return;
     storeReceiptsDue = true;
-    void refresh();
+    void syncNow();
   }
 
   held.store.subscribe(() => {
@@ -108,7 +109,10 @@ export function createSubscriptionStore(scope: Scope) {
     });
 
   function resultOf(failures: Failure[]) {
-    if (failures.some(isPassing)) return 'pending';
+    if (failures.some(isPassing)) {
+      void syncNow();
+      return 'pending';
+    }
     if (access() === 'premium') return 'premium';
     return failures.includes('receipt_in_use') ? 'inUse' : 'refused';
   }
@@ -154,7 +158,9 @@ export function createSubscriptionStore(scope: Scope) {
       if (found.value.length === 0) await askServer();
       return failures.length === 0 && access() !== 'premium' ? 'none' : resultOf(failures);
     },
-    manage: async (): Promise<boolean> =>
-      billing !== undefined && (await outcomeOf(billing.openManagement())).ok,
+    async manage(): Promise<boolean> {
+      storeReceiptsDue = true;
+      return billing !== undefined && (await outcomeOf(billing.openManagement())).ok;
+    },
   };
 }

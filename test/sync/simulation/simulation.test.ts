@@ -1,0 +1,98 @@
+// SEEDS=1000 makes the long run; FIRST_SEED=n with SEEDS=1 replays one.
+import { EMPTY_SUMMARY, foldHistory } from '@pupitre/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { readWholeHistory } from '../../../backend/src/services/historyService';
+import { startStudyServer } from '../../support/study';
+import { playEvent, setNetwork } from './events';
+import { createWorld, LESSON_IDS } from './world';
+
+const { SEEDS = 6, FIRST_SEED = 1 } = process.env;
+const EVENTS_A_RUN = 70;
+
+let server;
+beforeAll(async () => {
+  server = await startStudyServer(LESSON_IDS.map((id) => ({ id })));
+});
+afterAll(() => server.stop());
+
+/** Holds at every moment: a device counts each quiz once, and under the pupil who took it. */
+function checkScreens({ phones, finished }) {
+  for (const { data } of phones) {
+    for (const { id: profileId } of data.profiles.all()) {
+      const { summary, attempts } = data.history.view(profileId);
+      const counted = Object.values(summary.lessons).reduce((sum, { quiz }) => sum + (quiz?.count ?? 0), 0);
+      const own = new Set(
+        attempts.flatMap(({ id }) => (finished.get(id)?.profileId === profileId ? id : [])),
+      );
+      expect(counted).toBe(own.size);
+    }
+  }
+}
+
+async function signEveryoneIn(world, family) {
+  for (const phone of world.phones.slice(0, 3)) {
+    if (phone.data.profiles.all()[0]?.accountId === family.accountId) continue;
+    void phone.data.account.signOut();
+    await world.wire.drain();
+    expect(phone.data.signedIn).toBe(false);
+    await world.signIn(phone, family);
+  }
+  await world.wire.drain();
+  for (const { data } of world.phones) void data.wake();
+  await world.wire.drain();
+}
+
+async function checkPupil({ phones, finished }, profileId) {
+  const history = await readWholeHistory(server.context, profileId);
+  const stored = [
+    ...history.attempts.flatMap(({ id, state, lessonId, score }) =>
+      state === 'submitted' ? { id, kind: 'quiz', lessonId, score } : [],
+    ),
+    ...history.exerciseResults.map(({ runId, lessonId, correctItems }) => ({
+      id: runId,
+      kind: 'exercise',
+      lessonId,
+      score: correctItems,
+    })),
+  ];
+  const storedIds = stored.map(({ id }) => id);
+  const owedIds = [...finished].flatMap(([id, work]) =>
+    work.owed && work.profileId === profileId ? id : [],
+  );
+  expect(storedIds).toEqual(expect.arrayContaining(owedIds));
+  expect(new Set(storedIds).size).toBe(stored.length);
+  for (const { id, ...work } of stored) expect(finished.get(id)).toMatchObject({ ...work, profileId });
+  for (const { data } of phones)
+    expect(data.history.view(profileId).summary).toEqual(foldHistory(EMPTY_SUMMARY, history));
+}
+
+const seeds = Array.from({ length: Number(SEEDS) }, (_, index) => Number(FIRST_SEED) + index);
+
+test.each(seeds)(
+  'all finished work is stored once, under the right pupil, and devices agree (seed %i)',
+  async (seed) => {
+    const world = await createWorld(server, seed);
+    const { phones, wire, dice } = world;
+    for (let played = 0; played < EVENTS_A_RUN; played += 1) {
+      await playEvent(world);
+      await wire.stir(dice.below(12));
+      for (const phone of phones) if (phone.storage.isDead()) await phone.launch();
+      checkScreens(world);
+    }
+
+    for (const phone of phones) {
+      if (phone.storage.isDead()) await phone.launch();
+      phone.storage.changesLeft = Infinity;
+      setNetwork(phone, true);
+      void phone.data.wake();
+    }
+    await wire.drain();
+
+    for (const family of world.families) {
+      await signEveryoneIn(world, family);
+      const { body: profiles } = await family.get('/profiles');
+      for (const { data } of phones) expect([data.profiles.all(), data.outbox.all()]).toEqual([profiles, []]);
+      for (const { id } of profiles) await checkPupil(world, id);
+    }
+  },
+);
