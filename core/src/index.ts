@@ -3,6 +3,7 @@ export type * from './schemas';
 export * from './account/access';
 export * from './account/grades';
 export * from './account/profiles';
+export * from './content/figureColors';
 export * from './content/formula';
 export * from './content/richText';
 export * from './marking/markExercise';
