@@ -22,10 +22,14 @@ export function readText(file: string): string {
   if (!bytes.length) throw new AuthorError('Ce fichier est vide.');
   const { encoding } = jschardet.detect(bytes, { detectEncodings, minimumThreshold: 0 });
   const text = encoding && iconv.decode(bytes, encoding);
-  if (!text || /[\0-\x08\uFFFD]|Ã[©¨ª§]/.test(text)) {
+  if (!text || /[\0-\x08\x0E-\x1F\uFFFD]|Ã[©¨ª§]/.test(text)) {
     throw new AuthorError(
-      'Ce fichier n’est pas du texte lisible (classeur, document Word ou accents abîmés) : enregistrez-le en texte ou en CSV, codé en UTF-8.',
+      'Ce fichier n’est pas du texte lisible (classeur, document Word, caractères de contrôle ou accents abîmés) : enregistrez-le en texte ou en CSV, codé en UTF-8.',
     );
   }
-  return text.replace(/\r\n?/g, '\n').normalize('NFC');
+  // Pasted text brings no-break spaces anywhere; typesetting puts back those that French needs.
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00A0\u202F]/g, ' ')
+    .normalize('NFC');
 }

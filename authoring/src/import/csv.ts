@@ -69,7 +69,11 @@ function readQuestion({ cells, brokenQuotes }: Row, columns: string[], delimiter
 
   const texts = { prompt: asMarkdown(cell('question')), explanation: asMarkdown(cell('explication')) };
   if (!offered.length)
-    return { ...texts, kind: 'number', answer: asMarkdown(readNumeric(cell('reponse'), cell('tolerance'))) };
+    return {
+      ...texts,
+      kind: 'number',
+      answer: asMarkdown(readNumeric(cell('reponse'), cell('tolerance')).replace(/(\d)\.(?=\d)/g, '$1,')),
+    };
   const right = [
     ...cell('reponse')
       .toLowerCase()

@@ -10,9 +10,9 @@ export const importCommand = new Command('import')
   .action(async (file: string) => {
     const { markdown, imported, unexplained, skipped } = await importQuestions(file);
     process.stdout.write(markdown);
-    for (const problem of skipped)
-      console.error(formatProblem({ ...problem, message: `Ignoré. ${problem.message}` }));
+    for (const problem of skipped) console.error(formatProblem(problem));
     if (unexplained.length) console.error(`Explications à rédiger : ${unexplained.join(', ')}.`);
-    if (imported) console.error(`Questions importées : ${imported}. Ignorées : ${skipped.length}.`);
+    if (imported)
+      console.error(`Questions importées : ${imported}. Ignorées (ci-dessus) : ${skipped.length}.`);
     else process.exitCode = 1;
   });

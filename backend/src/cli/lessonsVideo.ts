@@ -42,7 +42,7 @@ export const videoCommand = new Command('video')
 
     let shown = 0;
     const onProgress = (share: number) => {
-      if (share * 100 >= shown + PERCENT_STEP) console.error(`Vidéo : ${(shown += PERCENT_STEP)} %`);
+      while (share * 100 >= shown + PERCENT_STEP) console.error(`Vidéo : ${(shown += PERCENT_STEP)} %`);
     };
     const outFile = typedPath(out);
     await mkdir(dirname(outFile), { recursive: true });
