@@ -20,7 +20,7 @@ function LessonQuiz({ lesson }: { lesson: Lesson }) {
   const backToLesson = useBackToLesson(lesson.id);
   const { quizzes } = useDevice();
   const draft = useQuizDraft(lesson.id);
-  const resource = usePool(lesson.id, draft?.attempt.poolVersion ?? lesson.versions.quiz);
+  const resource = usePool(lesson.id, draft?.attempt.poolVersion);
   const pool = resource.data;
   const submitted = useRef(false);
 

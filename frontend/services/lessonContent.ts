@@ -110,12 +110,22 @@ export function createLessonContent(scope: Scope, { cache, reader, catalogues, s
       fetch: () => service.pool(lessonId, version),
     }));
 
-  const exerciseSource = (lessonId: string, version?: string | null) =>
-    reader.source<ExerciseSet>(() => ({
+  function exerciseSource(lessonId: string, version?: string | null): Source<ExerciseSet> {
+    const { peek, load } = reader.source<ExerciseSet>(() => ({
       ...versioned('exercises', lessonId, version),
       fields: ['version', 'items', 'assets'],
       fetch: () => service.exerciseSet(lessonId, version),
     }));
+    return {
+      peek,
+      async load(showMeanwhile) {
+        const loaded = await load(showMeanwhile);
+        // Unlike a quiz, a run is not marked against its version, so another copy is better than none.
+        const hasOther = version && cache.keysUnder(partKey('exercises', lessonId, '')).length > 0;
+        return !loaded.data && hasOther ? exerciseSource(lessonId).load(showMeanwhile) : loaded;
+      },
+    };
+  }
 
   return {
     lessonSource,

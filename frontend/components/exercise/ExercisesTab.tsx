@@ -15,7 +15,7 @@ export function ExercisesTab({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { exercises } = useDevice();
-  const set = useExerciseSet(lesson.id, lesson.versions.exercises);
+  const set = useExerciseSet(lesson.id);
   const done = useExerciseDraft(lesson.id)?.tries.length ?? 0;
   const last = useSummary().lessons[lesson.id]?.exercise;
   if (!set.data) return <Unready resource={set} />;

@@ -23,7 +23,7 @@ export function QuizTab({ lesson }: { lesson: Lesson }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { quizzes } = useDevice();
-  const pool = usePool(lesson.id, lesson.versions.quiz);
+  const pool = usePool(lesson.id);
   const draft = useQuizDraft(lesson.id);
   const attempts = useRecentAttempts(lesson.id).slice(0, SHOWN_ATTEMPTS);
   const best = useSummary().lessons[lesson.id]?.quiz?.bestPct;
