@@ -1,6 +1,7 @@
 // The process that the journeys talk to. It tells its parent its addresses, and cleans up when the parent goes.
 import { formatProblem } from '@pupitre/authoring';
 import { publishLessons } from '@pupitre/backend';
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
@@ -17,11 +18,16 @@ import { copySampleContent } from '../../support/sampleContent';
 // Metro's cache keeps old EXPO_PUBLIC_ values. This one only ever sees builds that call their own origin.
 const METRO_CACHE = fileURLToPath(new URL('../../../node_modules/.cache/journeys', import.meta.url));
 
+const BUILD_SERVICE_WORKER = fileURLToPath(
+  new URL('../../../frontend/scripts/buildServiceWorker.mjs', import.meta.url),
+);
+
 async function exportWebsite(folder: string) {
   await mkdir(METRO_CACHE, { recursive: true });
   const env = { TMPDIR: METRO_CACHE, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined };
   const [status] = await once(runExpo(['export', '--platform', 'web', '--output-dir', folder], env), 'exit');
   if (status !== 0) throw new Error('The web export failed');
+  execFileSync(process.execPath, [BUILD_SERVICE_WORKER, folder], { stdio: 'inherit' });
 }
 
 const parentGone = once(process, 'disconnect');
