@@ -3,7 +3,7 @@ import { publishLessons } from '@pupitre/backend';
 import type { ProgressPage } from '@pupitre/core';
 import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
-import { findStamp } from '../../backend/src/repositories/publicationRepository';
+import { findStamp, setVideoSeconds } from '../../backend/src/repositories/publicationRepository';
 import type { PublishOptions } from '../../backend/src/services/publishService';
 import { createContent, type LessonDraft } from './content';
 import { startTestServer } from './server';
@@ -31,6 +31,17 @@ export async function startStudyServer(lessons: LessonDraft[] = [{ id: 'algebre'
     });
     await caughtUp();
     return report;
+  }
+
+  /** Sets a video's length, as rendering it does. */
+  async function measureVideo(id: string, seconds: number) {
+    const { video_version } = await db
+      .selectFrom('lessons')
+      .select('video_version')
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    await setVideoSeconds(db, { id, version: video_version ?? '' }, seconds);
+    await caughtUp();
   }
 
   async function addPupil(lessonId = 'algebre') {
@@ -129,7 +140,7 @@ export async function startStudyServer(lessons: LessonDraft[] = [{ id: 'algebre'
 
   expect((await publish(lessons)).problems).toEqual([]);
   const stop = () => server.stop().finally(content.remove);
-  return { ...server, content, time, caughtUp, publish, addPupil, stop };
+  return { ...server, content, time, caughtUp, publish, measureVideo, addPupil, stop };
 }
 
 export type StudyServer = Awaited<ReturnType<typeof startStudyServer>>;

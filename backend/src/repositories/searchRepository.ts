@@ -36,12 +36,15 @@ export interface Term {
   words: string[];
 }
 
+// PostgreSQL's French stop words lack these.
+const MORE_MINOR_WORDS = 'les cet cette ils elles quel quelle quels quelles quoi comment pourquoi'.split(' ');
+
 export async function readTerms(pool: Pool, query: string): Promise<Term[]> {
   const { rows } = await pool.query<Term>({
     name: 'read-search-terms',
     text: `
       with typed_words as (
-        select typed, length(typed) = 1 or ts_lexize('french_stem', typed) = '{}' as minor,
+        select typed, length(typed) = 1 or typed = any($2) or ts_lexize('french_stem', typed) = '{}' as minor,
           typed ~ '^[a-z]{2}' as open, regexp_replace(typed, '(?<=...)[sx]$', '') as singular
         from unnest(tsvector_to_array(to_tsvector('simple', search_text($1)))) as typed
       ), terms as materialized (
@@ -64,7 +67,7 @@ export async function readTerms(pool: Pool, query: string): Promise<Term[]> {
         from typed_words
       )
       select typed, minor, open, stems, array(select word from search_words where stem = any(stems)) as words from terms`,
-    values: [query],
+    values: [query, MORE_MINOR_WORDS],
   });
   return rows;
 }

@@ -33,7 +33,6 @@ export interface PublishReport {
   /** Lesson ids. */
   typeset: string[];
   withdrawn: string[];
-  changedVideos: { lessonId: string; version: string }[];
 }
 
 async function typesetSlots(slots: Slot[], onProgress: PublishOptions['onProgress']) {
@@ -65,7 +64,7 @@ async function publish(db: Db, options: PublishOptions): Promise<PublishReport> 
   const problems = [...outlineProblems, ...fresh.problems, ...twins];
   const before = new Map(stored.filter(({ place }) => place).map((row) => [row.id, row]));
   if (problems.length > 0 && !options.skipFaulty) {
-    return { applied: false, problems, total: before.size, typeset: [], withdrawn: [], changedVideos: [] };
+    return { applied: false, problems, total: before.size, typeset: [], withdrawn: [] };
   }
 
   const typeset = fresh.lessons.filter(({ file, lesson }) => filled.get(lesson.id)?.file === file);
@@ -85,17 +84,14 @@ async function publish(db: Db, options: PublishOptions): Promise<PublishReport> 
   const relabelled = outline.subjects.length > 0 && (await saveSubjectsAndExams(db, outline));
   if (touched.length > 0 || relabelled) await announcePublication(db);
 
-  const after = (touched.length > 0 ? await listStoredLessons(db) : stored).filter(({ place }) => place);
-  const changedVideos = after.flatMap(({ id, video_version: version }) =>
-    version && version !== before.get(id)?.video_version ? { lessonId: id, version } : [],
-  );
+  const withdrawn = moves.filter(({ place }) => !place).map(({ id }) => id);
+  const added = moves.filter(({ id }) => !before.has(id));
   return {
     applied: true,
     problems,
-    total: after.length,
+    total: before.size + added.length - withdrawn.length,
     typeset: typeset.map(({ lesson }) => lesson.id),
-    withdrawn: moves.filter(({ place }) => !place).map(({ id }) => id),
-    changedVideos,
+    withdrawn,
   };
 }
 
