@@ -65,6 +65,7 @@ body {
   overflow-wrap: anywhere;
 }
 body:has(.reading) {
+  --tint: var(--card);
   background: var(--page);
 }
 a {

@@ -6,18 +6,20 @@ import type { Control } from './store';
 
 /** The store answers under the dev backend's address, so whatever reaches the API reaches it. */
 export const STORE_PATH = '/dev-store';
+/** Named like a file, so that the website's service worker does not take it for a screen. */
+export const CONTROL_PAGE = 'controls.html';
 /** Where a device keeps its store user. */
 export const CUSTOMER_KEY = 'stand-in-store/customer';
 
 export function createStoreClient(apiUrl: string, customerId: string) {
-  const pageUrl = `${apiUrl}${STORE_PATH}/${customerId}`;
-  const http = axios.create({ baseURL: pageUrl, timeout: 10_000, proxy: false });
+  const baseURL = `${apiUrl}${STORE_PATH}/${customerId}`;
+  const http = axios.create({ baseURL, timeout: 10_000, proxy: false });
   return {
-    pageUrl,
+    pageUrl: `${baseURL}/${CONTROL_PAGE}`,
     getPlans: async () => (await http.get<Plan[]>('plans')).data,
     purchase: async (planMonths: PlanMonths) =>
       (await http.post<PurchaseResult>('purchases', { planMonths })).data,
     restore: async () => (await http.get<string[]>('receipts')).data,
-    control: async (control: Control) => void (await http.post('', { control })),
+    control: async (control: Control) => void (await http.post(CONTROL_PAGE, { control })),
   };
 }

@@ -8,9 +8,10 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { z } from 'zod';
 import { sendView } from '../views/sendView';
 import { CHECKOUTS, type Customer, EVENTS, isRunning, PLANS, type Store } from './store';
-import { STORE_PATH } from './storeClient';
+import { CONTROL_PAGE, STORE_PATH } from './storeClient';
 
 const CUSTOMER = `${STORE_PATH}/:id`;
+const CONTROLS = `${CUSTOMER}/${CONTROL_PAGE}`;
 const params = z.object({ id: z.uuid() });
 
 function describeState(purchase: Purchase): string {
@@ -21,7 +22,7 @@ function describeState(purchase: Purchase): string {
 
 const toCard = ({ id, checkout, purchases: [latest] }: Customer) => ({
   name: id.slice(0, 8),
-  action: `${STORE_PATH}/${id}`,
+  action: CONTROLS.replace(':id', id),
   subscription: latest && `${latest.planMonths}-month plan, ${describeState(latest)}`,
   events: EVENTS,
   checkouts: CHECKOUTS.map((control) => ({ control, chosen: control === checkout })),
@@ -33,11 +34,11 @@ export function createStoreServer(store: Store, appOrigins: string[]) {
   app.register(cors, { origin: appOrigins }).register(formBody);
 
   app.get('/', (_request, reply) => sendView(reply, 'store', { customers: store.customers.map(toCard) }));
-  app.get(CUSTOMER, { schema: { params } }, (request, reply) =>
+  app.get(CONTROLS, { schema: { params } }, (request, reply) =>
     sendView(reply, 'store', { customers: [toCard(store.customer(request.params.id))] }),
   );
   const control = z.object({ control: z.enum([...EVENTS, ...CHECKOUTS]) });
-  app.post(CUSTOMER, { schema: { params, body: control } }, (request, reply) => {
+  app.post(CONTROLS, { schema: { params, body: control } }, (request, reply) => {
     store.control(request.params.id, request.body.control);
     return reply.redirect(request.url, 303);
   });

@@ -4,12 +4,10 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 import { SetupError } from '../errors/SetupError';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+export const isLoopback = (url: string): boolean =>
+  ['localhost', '127.0.0.1', '[::1]'].includes(new URL(url).hostname);
 
-function isPrivateInTransit(address: string): boolean {
-  const { protocol, hostname } = new URL(address);
-  return protocol !== 'http:' || LOOPBACK_HOSTS.includes(hostname);
-}
+const isPrivateInTransit = (url: string) => new URL(url).protocol !== 'http:' || isLoopback(url);
 
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}`, abort: true });

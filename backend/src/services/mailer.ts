@@ -1,6 +1,6 @@
 // Sends mail through the SMTP server named in the settings.
 import { createTransport } from 'nodemailer';
-import type { Settings } from '../config/settings';
+import { isLoopback, type Settings } from '../config/settings';
 
 export interface Mail {
   to: string;
@@ -20,6 +20,7 @@ const TIMEOUT_MS = 8000;
 export function createSmtpMailer({ smtpUrl, mailFrom }: Pick<Settings, 'smtpUrl' | 'mailFrom'>): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    requireTLS: !isLoopback(smtpUrl),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,

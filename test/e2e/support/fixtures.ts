@@ -9,7 +9,8 @@ import { actAsFamily, newAddress } from '../../support/family';
 
 export { expect, newAddress };
 
-const { E2E_URL: url = '', E2E_INBOX_URL: inboxUrl = '' } = process.env;
+const url = String(process.env.E2E_URL);
+const inboxUrl = String(process.env.E2E_INBOX_URL);
 
 export const mailedCode = async (email: string) => latestCode(await readInbox(inboxUrl), email);
 
