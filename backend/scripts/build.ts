@@ -12,7 +12,9 @@ const leaveLibrariesOut: Plugin = {
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['./src/main.ts'],
+  // inspectLesson is what the processes that typeset many lessons run.
+  entryPoints: ['./src/main.ts', '../authoring/src/inspectLesson.ts'],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   splitting: true,
