@@ -58,7 +58,7 @@ export function LessonScreen({ navigation, route: { params } }: ScreenProps<'Les
       scrollRef={scroll}
       header={
         <>
-          <DetailHeader title={lesson.title} subtitle={`${lesson.subjectName} · ${lesson.grade}`} />
+          <DetailHeader title={lesson.title} subtitle={`${lesson.grade} · ${lesson.subjectName}`} />
           {tabs.length > 1 && (
             <Segments label={t('lesson.parts')} options={options} value={tab} onChange={show} />
           )}

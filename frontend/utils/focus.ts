@@ -6,6 +6,6 @@ export const FOCUS_TARGET = Platform.OS === 'web' ? ({ tabIndex: -1 } as const) 
 
 export function moveFocus(view: View | null): void {
   if (!view) return;
-  if (Platform.OS === 'web') view.focus();
-  else AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  if (Platform.OS !== 'web') AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  else if (view instanceof HTMLElement) view.focus({ preventScroll: true });
 }

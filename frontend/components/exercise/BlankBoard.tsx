@@ -90,6 +90,7 @@ const useStyles = makeStyles(({ colors, fonts, radius, size, space, type }) => (
     fontFamily: fonts.semibold,
     fontSize: type.heading.fontSize,
     textAlign: 'center',
+    outlineOffset: -size.focusRing,
   },
   mark: {
     position: 'absolute',

@@ -49,7 +49,12 @@ export function ExerciseRun({ lesson, set }: { lesson: Lesson; set: ExerciseSet 
     />
   );
   const bar = (
-    <StepBar label={t('exercises.position', { number: index + 1, total })} value={tries.length} max={total} />
+    <StepBar
+      label={t('exercises.position', { number: index + 1, total })}
+      value={tries.length}
+      tally={t('exercises.solved', { count: tries.filter(({ right }) => right).length })}
+      max={total}
+    />
   );
 
   return (

@@ -8,7 +8,7 @@ import {
 } from '@pupitre/core';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { useTheme } from '../../hooks/useTheme';
 import { moveFocus } from '../../utils/focus';
@@ -16,8 +16,8 @@ import { haptics } from '../../utils/haptics';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { ReportMistake } from '../lesson/ReportMistake';
 import { ButtonRow } from '../quiz/ButtonRow';
+import { CardTop } from '../quiz/CardTop';
 import { Prompt } from '../quiz/Prompt';
 import { Step } from '../quiz/Step';
 import { Screen } from '../Screen';
@@ -27,6 +27,9 @@ import { MatchBoard } from './MatchBoard';
 import { OrderBoard } from './OrderBoard';
 import { Solution } from './Solution';
 import { Verdict } from './Verdict';
+
+/** The share of the window that the marked board keeps when the solution scrolls into view. */
+const BOARD_IN_VIEW = 0.36;
 
 interface Props {
   header: ReactNode;
@@ -40,6 +43,7 @@ interface Props {
 export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: Props) {
   const { t } = useTranslation();
   const { reducedMotion } = useTheme();
+  const window = useWindowDimensions();
   const typing = useKeyboardOpen();
   const scroll = useRef<ScrollView>(null);
   const buttons = useRef<View>(null);
@@ -69,6 +73,12 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
     moveFocus(buttons.current);
   };
 
+  const reveal = (solutionTop: number) =>
+    scroll.current?.scrollTo({
+      y: Math.max(0, solutionTop - window.height * BOARD_IN_VIEW),
+      animated: !reducedMotion,
+    });
+
   const footer = (
     <>
       {marks && <Verdict right={right} streak={streak} />}
@@ -89,7 +99,9 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
     <Screen header={!typing && header} footer={footer} scrollRef={scroll}>
       <Step label={kind}>
         <Card testID={`exercise-${item.id}`}>
-          <Badge {...EXERCISE_LOOKS[item.kind]} label={kind} />
+          <CardTop lessonId={set.id} part="exercises" itemId={item.id} version={set.version}>
+            <Badge {...EXERCISE_LOOKS[item.kind]} label={kind} />
+          </CardTop>
           <Prompt of={item} />
         </Card>
         {item.kind === 'order' && (
@@ -102,11 +114,10 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
           <BlankBoard item={item} typed={typed} marks={marks} onChange={setTyped} onSubmit={checkTyped} />
         )}
         {marks && (
-          <View onLayout={() => scroll.current?.scrollToEnd({ animated: !reducedMotion })}>
+          <View onLayout={({ nativeEvent }) => reveal(nativeEvent.layout.y)}>
             <Solution item={item} right={right} />
           </View>
         )}
-        <ReportMistake lessonId={set.id} part="exercises" itemId={item.id} version={set.version} />
       </Step>
     </Screen>
   );

@@ -11,7 +11,7 @@ import { markOf, type Marks } from './board';
 import { OrderTile } from './OrderTile';
 
 /** Steps longer than this need the width that side-by-side arrows take. */
-const LONG_STEP = 48;
+const LONG_STEP = 60;
 /** A list taller than this share of the window must let a finger scroll the page. */
 const TALL_LIST = 0.5;
 

@@ -98,10 +98,11 @@ export function OrderTile({
     >
       <GestureDetector gesture={atOnce()} touchAction={mark ? 'pan-y' : 'none'}>
         <View collapsable={false} style={styles.handle}>
-          <Text variant="label" color="primary">
-            {place + 1}
-          </Text>
-          {!mark && <Icon name="reorder-two" />}
+          {mark ? (
+            <Text variant="row">{place + 1}.</Text>
+          ) : (
+            <Icon name="reorder-three" size="large" color={held ? 'primary' : 'muted'} />
+          )}
         </View>
       </GestureDetector>
       <GestureDetector

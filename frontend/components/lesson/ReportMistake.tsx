@@ -12,7 +12,12 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
 
-export function ReportMistake(about: Omit<Report, 'id' | 'message'>) {
+interface Props extends Omit<Report, 'id' | 'message'> {
+  /** Only the flag, at the end of a card's first row. */
+  inCorner?: boolean;
+}
+
+export function ReportMistake({ inCorner, ...about }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { feedback } = useDevice();
@@ -32,11 +37,17 @@ export function ReportMistake(about: Omit<Report, 'id' | 'message'>) {
 
   return (
     <>
-      <Tappable onPress={() => setOpen(true)} style={styles.button}>
+      <Tappable
+        aria-label={t('report.title')}
+        onPress={() => setOpen(true)}
+        style={[styles.button, inCorner && styles.corner]}
+      >
         <Icon name="flag-outline" size="small" />
-        <Text variant="label" color="muted">
-          {t('report.title')}
-        </Text>
+        {!inCorner && (
+          <Text variant="label" color="muted">
+            {t('report.title')}
+          </Text>
+        )}
       </Tappable>
       <BottomSheet padded visible={open} title={t('report.title')} onClose={() => setOpen(false)}>
         <TextField
@@ -64,6 +75,12 @@ const useStyles = makeStyles(({ radius, size, space }) => ({
     gap: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radius.button,
+  },
+  corner: {
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    marginRight: -space.between,
+    marginVertical: -space.between,
   },
   input: { minHeight: 2 * size.control, textAlignVertical: 'top' },
 }));

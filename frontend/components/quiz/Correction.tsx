@@ -6,10 +6,10 @@ import { AssetsContext } from '../../hooks/useAssets';
 import { makeStyles } from '../../hooks/useTheme';
 import type { AskedQuestion } from '../../types/question';
 import { Badge } from '../Badge';
-import { ReportMistake } from '../lesson/ReportMistake';
 import { RichText } from '../sheet/RichText';
 import { StripeCard } from '../StripeCard';
 import { Text } from '../Text';
+import { CardTop } from './CardTop';
 import { Explanation } from './Explanation';
 import { Prompt } from './Prompt';
 
@@ -59,17 +59,16 @@ export function Correction({
   const { t } = useTranslation();
   const right = isRight(question, answer);
   const tone = right ? 'success' : 'danger';
-  const styles = useStyles(tone);
   const verdict = right ? 'results.right' : isAnswered(answer) ? 'results.wrong' : 'results.unanswered';
   return (
     <AssetsContext value={pool.assets}>
       <StripeCard tone={tone} testID={`correction-${question.id}`}>
-        <View style={styles.head}>
+        <CardTop lessonId={pool.id} part="quiz" itemId={question.id} version={pool.version}>
           <Text variant="label" color="muted" level={3}>
             {t('results.question', { number })}
           </Text>
           <Badge tone={tone} icon={right ? 'checkmark-circle' : 'close-circle'} label={t(verdict)} />
-        </View>
+        </CardTop>
         <Prompt small of={question} />
         {isAnswered(answer) && (
           <AnswerBox label={t('quiz.yourAnswer')} lines={answerLines(question, answer)} tone={tone} />
@@ -78,16 +77,12 @@ export function Correction({
           <AnswerBox label={t('results.key')} lines={keyLines(question)} tone="success" />
         )}
         <Explanation text={question.explanation} />
-        <View style={styles.report}>
-          <ReportMistake lessonId={pool.id} part="quiz" itemId={question.id} version={pool.version} />
-        </View>
       </StripeCard>
     </AssetsContext>
   );
 }
 
 const useStyles = makeStyles(({ tones, radius, space }, tone: Verdict) => ({
-  head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   answer: {
     gap: space.xxs,
     paddingHorizontal: space.md,
@@ -95,5 +90,4 @@ const useStyles = makeStyles(({ tones, radius, space }, tone: Verdict) => ({
     borderRadius: radius.tile,
     backgroundColor: tones[tone].tint,
   },
-  report: { alignSelf: 'flex-end', margin: -space.sm },
 }));

@@ -43,6 +43,7 @@ export function QuestionRunner({ header, questions, index, onAnswer, onGoTo, onS
   if (!asked) return null;
   const last = index === questions.length - 1;
   const unanswered = [...questions.keys()].filter((at) => !isAnswered(questions[at]?.answer));
+  const answered = questions.length - unanswered.length;
   const position = t('quiz.position', { number: index + 1, total: questions.length });
 
   const askAgain = (at: number) => {
@@ -72,7 +73,12 @@ export function QuestionRunner({ header, questions, index, onAnswer, onGoTo, onS
       header={
         <>
           {!typing && header}
-          <StepBar label={position} value={questions.length - unanswered.length} max={questions.length} />
+          <StepBar
+            label={position}
+            value={answered}
+            tally={t('quiz.answered', { count: answered })}
+            max={questions.length}
+          />
         </>
       }
       footer={

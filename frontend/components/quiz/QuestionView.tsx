@@ -5,7 +5,7 @@ import { AssetsContext } from '../../hooks/useAssets';
 import type { AskedQuestion } from '../../types/question';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { ReportMistake } from '../lesson/ReportMistake';
+import { CardTop } from './CardTop';
 import { ChoiceList } from './ChoiceList';
 import { NumberField } from './NumberField';
 import { Prompt } from './Prompt';
@@ -35,7 +35,9 @@ export function QuestionView({
   return (
     <AssetsContext value={pool.assets}>
       <Card featured testID={`question-${question.id}`}>
-        <Badge {...KINDS[question.kind]} label={t(`quiz.kinds.${question.kind}`)} />
+        <CardTop lessonId={pool.id} part="quiz" itemId={question.id} version={pool.version}>
+          <Badge {...KINDS[question.kind]} label={t(`quiz.kinds.${question.kind}`)} />
+        </CardTop>
         <Prompt of={question} />
       </Card>
       {question.kind === 'numeric' ? (
@@ -56,7 +58,6 @@ export function QuestionView({
           onChange={onAnswer}
         />
       )}
-      <ReportMistake lessonId={pool.id} part="quiz" itemId={question.id} version={pool.version} />
     </AssetsContext>
   );
 }

@@ -4,14 +4,22 @@ import { makeStyles } from '../../hooks/useTheme';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
-export function StepBar({ label, value, max }: { label: string; value: number; max: number }) {
+interface Props {
+  label: string;
+  value: number;
+  max: number;
+  /** Said at the right, in place of the bare count. */
+  tally?: string;
+}
+
+export function StepBar({ label, value, max, tally = `${value}/${max}` }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.bar}>
       <View style={styles.labels}>
         <Text variant="label">{label}</Text>
-        <Text aria-hidden variant="label" color="primary">
-          {value}/{max}
+        <Text variant="label" color="primary">
+          {tally}
         </Text>
       </View>
       <ProgressBar label={label} value={value} max={max} />

@@ -2,6 +2,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SPACE } from '../../constants/layout';
 import { makeStyles } from '../../hooks/useTheme';
 import { useWidth } from '../../hooks/useWidth';
 import { Icon } from '../Icon';
@@ -18,7 +19,8 @@ export function SideScroll({ children, style, contentStyle }: Props) {
   const styles = useStyles();
   const [width, onLayout] = useWidth();
   const [contentWidth, setContentWidth] = useState(0);
-  const overflows = width > 0 && contentWidth > width + 1;
+  // The last few points are padding, and not worth a hint.
+  const overflows = width > 0 && contentWidth > width + SPACE.md;
   return (
     <View style={styles.frame}>
       <ScrollView

@@ -43,7 +43,7 @@ export function Player({ onJump, ...options }: PlaybackOptions & { onJump: () =>
     <>
       <Card flush>
         <FullScreen active={full} onExit={() => setFull(false)} style={styles.full}>
-          <View style={[styles.picture, full ? styles.filling : styles.inline]}>
+          <View style={full ? styles.filling : [styles.inline, sideways && styles.framed]}>
             <VideoView
               player={playback.player}
               nativeControls={false}
@@ -86,11 +86,11 @@ export function Player({ onJump, ...options }: PlaybackOptions & { onJump: () =>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, size }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow, size, space }) => ({
   full: { flex: 1, backgroundColor: colors.card },
-  picture: { backgroundColor: DARK_COLORS.page },
-  inline: { aspectRatio: 16 / 9 },
-  filling: { flex: 1 },
+  inline: { aspectRatio: 16 / 9, backgroundColor: colors.track },
+  framed: { marginTop: space.sm, marginHorizontal: space.sm, borderRadius: radius.small, overflow: 'hidden' },
+  filling: { flex: 1, backgroundColor: DARK_COLORS.page },
   video: { position: 'absolute', width: '100%', height: '100%' },
   overlay: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   disc: {
