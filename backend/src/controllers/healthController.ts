@@ -1,11 +1,12 @@
 // GET /health, for load balancers and monitors: the database answers, and there is something to study.
 import { ApiError } from '../errors/ApiError';
 import type { Controller } from '../http/app';
-import { hasPublishedLessons } from '../repositories/publicationRepository';
 
-export const healthController: Controller = (app, { db }) => {
+export const healthController: Controller = (app, { pool, library }) => {
   app.get('/health', async () => {
-    if (!(await hasPublishedLessons(db))) throw new ApiError('unavailable', 'No lesson is published yet.');
-    return { status: 'ok' };
+    await pool.query('select 1');
+    const lessons = await library.find((catalogue) => catalogue.lessons.size || undefined);
+    if (!lessons) throw new ApiError('unavailable', 'No lesson is published yet.');
+    return { status: 'ok', lessons };
   });
 };
