@@ -14,16 +14,20 @@ import { findDuplicates } from './duplicates';
 import { skim, type SkimmedLesson } from './skim';
 import { shortcomings } from './standards';
 
-function strictProblems(
-  { file, lesson, warnings, sectionLines }: Compilation,
+async function strictProblems(
+  { file, lesson, problems, warnings, sectionLines }: Compilation,
   courses: OutlineCourse[],
-): Problem[] {
+): Promise<Problem[]> {
   if (!lesson) return warnings;
   const course = courses.find((candidate) => lessonsOf(candidate).some((listed) => listed.file === file));
   const found = shortcomings(lesson, course ?? {});
   const title = course && lessonsOf(course).find((listed) => listed.file === file)?.title;
   if (title && title !== lesson.title)
     found.push({ section: '', message: `Le « titre » doit être celui de course.yaml : « ${title} ».` });
+  if (lesson.video?.kind === 'script' && problems.length === 0) {
+    const { checkVideoLayout } = await import('../video/checkLayout');
+    found.push(...checkVideoLayout(lesson.video).map((message) => ({ section: 'video', message })));
+  }
   return [
     ...warnings,
     ...found.map(({ section, message }) => ({ file, line: sectionLines[section] ?? 1, message })),
@@ -49,7 +53,7 @@ export async function checkLessons(
   const checked: SkimmedLesson[] = [];
   for (const compilation of await inspectLessons(files)) {
     const { file } = compilation;
-    problems.push(...compilation.problems, ...(strict ? strictProblems(compilation, courses) : []));
+    problems.push(...compilation.problems, ...(strict ? await strictProblems(compilation, courses) : []));
     if (compilation.lesson) checked.push(skim(file, readText(file)));
   }
 

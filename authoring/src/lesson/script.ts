@@ -10,7 +10,9 @@ import { splitAt, type Section } from './sections';
 import { spokenWords } from './words';
 
 const WORDS_A_MINUTE = 150;
-const PAUSE_SECONDS = 4;
+const PAUSE_SECONDS = 6;
+/** The opening title, the closing card and the changes of scene. */
+const TITLES_SECONDS = 16;
 const SYMBOL =
   /[^\p{Script=Latin}\d\s.,;:!?…'’"«»“”()\-‑–—]|(?<=\d\s?)(?:[kcdm]?m|[km]?g|[mc]?L|k?Wh?|k?Hz|k?J)(?![\p{L}'’])/gu;
 
@@ -76,6 +78,8 @@ export function readScript(
   return {
     kind: 'script',
     scenes,
-    estimatedSeconds: Math.ceil((spokenWords(scenes) * 60) / WORDS_A_MINUTE + pauses * PAUSE_SECONDS),
+    estimatedSeconds: Math.ceil(
+      (spokenWords(scenes) * 60) / WORDS_A_MINUTE + pauses * PAUSE_SECONDS + TITLES_SECONDS,
+    ),
   };
 }

@@ -3,7 +3,14 @@ import { createRequire } from 'node:module';
 
 const { resolve } = createRequire(import.meta.url);
 
-function inter(face: string) {
+interface FontFile {
+  role: 'Text' | 'Code' | 'Symbols';
+  file: string;
+  weight: string;
+  style: 'normal' | 'italic';
+}
+
+function inter(face: string): FontFile {
   const file = resolve(`@expo-google-fonts/inter/${face}/Inter_${face}.ttf`);
   return {
     role: 'Text',
@@ -13,7 +20,7 @@ function inter(face: string) {
   };
 }
 
-const dejaVu = (role: string, name: string) => ({
+const dejaVu = (role: FontFile['role'], name: string): FontFile => ({
   role,
   file: resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`),
   weight: '400',

@@ -1,7 +1,8 @@
 // Lays a video out without painting it, and tells its author what would be too small to read on a phone.
 import { plainText, type SheetBlock } from '@pupitre/core';
 import { sceneTitle } from './picture/chrome';
-import { isLegible, layOutScene } from './picture/layOutScene';
+import { toUnits } from './picture/pieces/blocks';
+import { canBeLegible, isLegible } from './picture/layOutScene';
 import type { Script } from './types';
 
 const ADVICE: Partial<Record<SheetBlock['type'], string>> = {
@@ -10,21 +11,16 @@ const ADVICE: Partial<Record<SheetBlock['type'], string>> = {
   table: 'retirez une colonne à ce tableau ou abrégez ses cases',
 };
 
-export interface LayoutProblem {
-  /** The scene's index. */
-  scene: number;
-  message: string;
+function tooSmall(words: string, advice = 'raccourcissez ce texte ou ses formules'): string {
+  const excerpt = plainText(words).replace('\\displaystyle ', '').replace(/\s+/g, ' ').slice(0, 40);
+  return `Dans la vidéo, « ${excerpt} » serait trop petit sur un téléphone : ${advice}.`;
 }
 
-export function checkVideoLayout({ scenes, assets }: Script): LayoutProblem[] {
-  return scenes.flatMap((scene, index) => {
-    const tooSmall = (words: string, advice = 'raccourcissez ce texte ou ses formules') => ({
-      scene: index,
-      message: `Dans la vidéo, « ${plainText(words).replace(/\s+/g, ' ').slice(0, 40)} » serait trop petit sur un téléphone : ${advice}.`,
-    });
-    const blocks = layOutScene(scene, assets).flatMap(({ actor }) =>
-      isLegible(actor.piece) ? [] : tooSmall(actor.words, ADVICE[actor.type]),
-    );
-    return isLegible(sceneTitle(scene.title, assets)) ? blocks : [tooSmall(scene.title), ...blocks];
-  });
-}
+export const checkVideoLayout = ({ scenes, assets }: Script): string[] =>
+  scenes.flatMap(({ title, steps }) => [
+    ...(isLegible(sceneTitle(title, assets)) ? [] : [tooSmall(title)]),
+    ...steps
+      .flatMap((step) => (step.kind === 'show' ? step.blocks.flatMap(toUnits) : []))
+      .filter((unit) => !canBeLegible(unit, assets))
+      .map(({ words, type }) => tooSmall(words, ADVICE[type])),
+  ]);

@@ -30,7 +30,7 @@ async function write(
 ): Promise<Caption[]> {
   if (source.kind === 'file') return copyOwnVideo(source.videoFile, source.captionsFile, file);
   const film = await makeFilm(cover, source, commandVoice(voiceCommand));
-  await encodeFilm(film, dirname(file), file, onProgress);
+  await encodeFilm(film, file, onProgress);
   return film.captions;
 }
 

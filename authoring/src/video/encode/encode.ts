@@ -1,18 +1,19 @@
 // Encodes a film with ffmpeg. Only frames that change are painted and sent; ffmpeg repeats them at a constant rate.
 import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import type { Writable } from 'node:stream';
 import { execa } from 'execa';
 import type { Film } from '../picture/film';
 import { FRAME } from '../picture/tools/brush';
 import { Yuv } from './Yuv';
 
-const FPS = 25;
+/** Divides a screen's 60 Hz evenly. Even a repeated frame costs the encoder 2 ms. */
+const FPS = 20;
+const TIMEOUT_MS = 30 * 60_000;
 const words = (options: string) => options.split(/\s+/);
 
-// A fixed quantiser needs no look-ahead, and nine frames in ten are repeats: it nearly halves the encoder's time.
-const PICTURE = words(`-vf fps=${FPS} -c:v libx264 -threads 1 -preset ultrafast -qp 27 -g ${FPS * 10}
-  -x264-params cabac=1:8x8dct=1:deblock=0,0:partitions=i8x8,i4x4:subme=1
+// Nine frames in ten are repeats, so whatever runs on every frame is off: look-ahead, deblocking, sub-pixel motion.
+const PICTURE = words(`-vf fps=${FPS} -c:v libx264 -threads 1 -preset ultrafast -qp 26 -g ${FPS * 10}
+  -x264-params cabac=1:8x8dct=1:partitions=i8x8,i4x4
   -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv`);
 const SOUND = words('-c:a aac -aac_coder fast -aac_pns 0 -q:a 0.6');
 
@@ -27,47 +28,55 @@ function streamHeader(): Buffer {
   return header;
 }
 
-function packet(frame: number, planes: Buffer): Buffer {
+function frameHeader(frame: number, bytes: number): Buffer {
   const header = Buffer.alloc(12);
-  header.writeUInt32LE(planes.length, 0);
+  header.writeUInt32LE(bytes, 0);
   header.writeUInt32LE(frame, 4);
-  return Buffer.concat([header, planes]);
+  return header;
 }
 
+/** Every picture is the same buffer, rewritten: a new one for each frame would keep the garbage collector busy. */
 function* frames(film: Film, onProgress?: (share: number) => void): Generator<Buffer> {
   const last = Math.ceil(film.seconds * FPS);
   const yuv = new Yuv(FRAME.width, FRAME.height);
+  const packet = (frame: number) => [frameHeader(frame, yuv.planes.length), yuv.planes];
   yield streamHeader();
   for (let frame = 0; frame < last;) {
     const nextChange = film.paint(frame / FPS);
-    if (yuv.update(film.canvas.data())) yield packet(frame, yuv.planes);
+    if (yuv.update(film.canvas.data())) yield* packet(frame);
     frame = Math.min(last, Math.max(frame + 1, Math.ceil(nextChange * FPS)));
     onProgress?.(frame / last);
   }
-  yield packet(last, yuv.planes);
+  yield* packet(last);
+}
+
+async function feed(pipe: Writable, chunks: Iterable<Buffer>): Promise<void> {
+  try {
+    for (const chunk of chunks) {
+      // A write fails only when ffmpeg has stopped, and its own error then says why.
+      if (await new Promise((written) => pipe.write(chunk, written))) return;
+    }
+  } finally {
+    pipe.end();
+  }
 }
 
 /** Writes an MP4 whose index comes first, so that it plays and seeks while it downloads. */
-export async function writeMp4(args: string[], file: string, input?: Readable): Promise<void> {
-  await execa(
-    'ffmpeg',
-    [...words('-v error -nostdin -y'), ...args, ...words('-movflags +faststart -f mp4'), file],
-    { input, timeout: 30 * 60_000, killSignal: 'SIGKILL' },
-  );
+export async function writeMp4(args: string[], file: string, input: Iterable<Buffer> = []): Promise<void> {
+  const ffmpeg = execa({
+    timeout: TIMEOUT_MS,
+    killSignal: 'SIGKILL',
+  })`ffmpeg -v error -nostdin -y ${args} -movflags +faststart -f mp4 ${file}`;
+  await Promise.all([ffmpeg, feed(ffmpeg.stdin, input)]);
 }
 
 export async function encodeFilm(
   film: Film,
-  workDir: string,
   file: string,
   onProgress?: (share: number) => void,
 ): Promise<void> {
-  const soundFile = join(workDir, 'voice.pcm');
+  const soundFile = `${file}.pcm`;
   await writeFile(soundFile, film.sound.samples);
-  const inputs = words(`-f ivf -i pipe:0 -f s16le -ac 1 -ar ${film.sound.rate} -i`);
-  await writeMp4(
-    [...inputs, soundFile, ...PICTURE, ...SOUND],
-    file,
-    Readable.from(frames(film, onProgress), { objectMode: false }),
-  );
+  const inputs = words(`-filter_threads 1 -f ivf -i pipe:0 -f s16le -ac 1 -ar ${film.sound.rate} -i`);
+  await writeMp4([...inputs, soundFile, ...PICTURE, ...SOUND], file, frames(film, onProgress));
 }

@@ -1,14 +1,15 @@
 // Prepares an author's own MP4 and WebVTT captions for streaming.
 import { readFile } from 'node:fs/promises';
-import { parse } from '@plussub/srt-vtt-parser';
 import type { Caption } from '@pupitre/core';
 import { convert } from 'html-to-text';
+import { parseText } from 'media-captions';
 import { writeMp4 } from './encode';
 
-export function readCaptions(webVtt: string): Caption[] {
-  return parse(webVtt).entries.map(({ from, to, text }) => ({
-    start: from / 1000,
-    end: to / 1000,
+export async function readCaptions(webVtt: string): Promise<Caption[]> {
+  const { cues } = await parseText(webVtt);
+  return cues.map(({ startTime, endTime, text }) => ({
+    start: startTime,
+    end: endTime,
     text: convert(text, { wordwrap: false }),
   }));
 }

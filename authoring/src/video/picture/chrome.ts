@@ -12,7 +12,7 @@ import { paintSvg } from './tools/paintSvg';
 const MIDLINE = 56;
 const TILE = 64;
 const RIGHT = STAGE.x + STAGE.width;
-const BAR = { y: 698, height: 10, gap: 8 };
+const BAR = { y: 698, height: 10, gap: 8, period: 3 };
 
 export const sceneTitle = (title: string, assets: Assets): Piece =>
   fittedText(title, { assets, width: 900, size: 52 }, 96, { color: COLORS.ink, weight: 800 });
@@ -34,10 +34,10 @@ export function paintLogo(
   paintSvg(ctx, drawLogo(ground), { x, y, width: LOGO_SIZE.width * scale, height: LOGO_SIZE.height * scale });
 }
 
-/** One segment a scene. It advances once a second, so that the frames in between need no painting. */
+/** One segment a scene. It advances in steps, so that the frames in between need no painting. */
 export function paintProgress({ ctx, clock }: Brush, scenes: TimedScene[]): void {
   const pitch = (STAGE.width + BAR.gap) / scenes.length;
-  const now = clock.ticks(0) + 1;
+  const now = (clock.ticks(0, BAR.period) + 1) * BAR.period;
   scenes.forEach(({ start, end }, index) => {
     const segment = { ...BAR, x: STAGE.x + index * pitch, width: pitch - BAR.gap };
     const done = Math.min(1, (now - start) / (end - start));

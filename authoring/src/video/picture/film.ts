@@ -47,7 +47,7 @@ export async function makeFilm(cover: Cover, { scenes, assets }: Script, voice: 
   const paintOpening = openingPainter(cover, assets, narration.scenes[0]?.start ?? 0);
   const pauses = narration.scenes.flatMap((scene) => scene.pauses);
   const canvas = createCanvas(FRAME.width, FRAME.height);
-  const ctx = canvas.getContext('2d');
+  const ctx = canvas.getContext('2d', { willReadFrequently: true });
 
   function paint(time: number): number {
     const brush = { ctx, clock: new Clock(time) };

@@ -55,6 +55,10 @@ function largest(units: Unit[], sizes: number[], assets: Assets, width: number):
 
 const alone = (unit: Unit, assets: Assets, width: number) => largest([unit], CROWDED_SIZES, assets, width);
 
+/** The smallest type leaves the most room, so it is a block's best chance. */
+export const canBeLegible = (unit: Unit, assets: Assets): boolean =>
+  isLegible(unit.layOut({ assets, width: STAGE.width, size: Math.min(...CROWDED_SIZES) }));
+
 function stack(units: StepUnit[], assets: Assets, area: Box, aside: [Actor, Spot][] = []): Shot[] {
   const together = largest(units, SHARED_SIZES, assets, area.width);
   const pieces =

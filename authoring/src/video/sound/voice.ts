@@ -27,6 +27,7 @@ export function commandVoice(command: string): Voice {
     const { stdout } = await execa(program, args, {
       input: `${text}\n`,
       encoding: 'buffer',
+      stripFinalNewline: false,
       timeout: 120_000,
     });
     return readWav(Buffer.from(stdout));

@@ -22,10 +22,10 @@ export class Clock {
     return 1 - (1 - this.linear(start, seconds)) ** 3;
   }
 
-  /** The whole seconds gone by since `start`. */
-  ticks(start: number): number {
-    const count = Math.floor(this.now - start);
-    this.nextChange = Math.min(this.nextChange, start + count + 1);
+  /** The whole periods gone by since `start`. */
+  ticks(start: number, period = 1): number {
+    const count = Math.floor((this.now - start) / period);
+    this.nextChange = Math.min(this.nextChange, start + (count + 1) * period);
     return count;
   }
 }

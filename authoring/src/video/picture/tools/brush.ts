@@ -68,8 +68,9 @@ function outline(ctx: SKRSContext2D, { x, y, width, height }: Box, radius: numbe
 }
 
 export function fillBox(ctx: SKRSContext2D, box: Box, color: string, radius: number | number[] = 0): void {
-  outline(ctx, box, radius);
   ctx.fillStyle = color;
+  if (radius === 0) return ctx.fillRect(box.x, box.y, box.width, box.height);
+  outline(ctx, box, radius);
   ctx.fill();
 }
 
