@@ -11,6 +11,7 @@ import { workService } from './workService';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = MINUTE_MS;
+const DROP_MEMORY_MS = 5 * MINUTE_MS;
 
 interface Stores {
   outbox: Outbox;
@@ -32,6 +33,9 @@ export function createSyncEngine(scope: Scope, { outbox, history, profiles, refr
   let roundWanted = false;
   let refreshWanted = false;
   let failedRounds = 0;
+  // A screen whose own request keeps failing drops the connection each time it returns: that backs off too.
+  let drops: number[] = [];
+  const recentDrops = () => drops.filter((at) => Math.abs(scope.clock.now() - at) < DROP_MEMORY_MS);
   // What the pupil has been told of finished work that is still on the device.
   let told: 'nothingToTell' | 'notYet' | 'saved' = 'nothingToTell';
 
@@ -107,7 +111,8 @@ export function createSyncEngine(scope: Scope, { outbox, history, profiles, refr
   }
 
   function retryLater(): void {
-    const wait = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failedRounds);
+    const failures = Math.max(failedRounds, recentDrops().length - 1);
+    const wait = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures);
     // The spread keeps a whole school from coming back in the same second.
     cancelRetry ??= scope.clock.after((wait * (1 + scope.random())) / 2, () => void run());
   }
@@ -150,6 +155,7 @@ export function createSyncEngine(scope: Scope, { outbox, history, profiles, refr
   });
 
   scope.connection.subscribe(({ online }) => {
+    if (!online) drops = [...recentDrops(), scope.clock.now()];
     if (running) return;
     refreshWanted = true;
     if (online) void run();
@@ -160,8 +166,7 @@ export function createSyncEngine(scope: Scope, { outbox, history, profiles, refr
     /** Sends what is waiting, then fetches what has changed. */
     now,
     send: run,
-    /** Resolves once the rounds under way have ended. */
-    idle: async (): Promise<void> => void (await running),
+
     retrySetAside(): Promise<void> {
       for (const write of outbox.all()) if (write.state === 'setAside') outbox.mark(write, 'waiting');
       return run();

@@ -76,6 +76,7 @@ test('a changed lesson is fetched again, and its old copy serves until then', as
   await phone.data.wake();
   phone.goOffline();
   expect(await versions()).toEqual(['00000000', '00000000']);
+  expect((await phone.data.content.exerciseSource('carres', '00000001').load()).status).toBe('ready');
   await phone.goOnline();
   expect(await versions()).toEqual(['00000001', '00000001']);
 });

@@ -64,6 +64,17 @@ test('tries again less and less often while the server is down, and at least onc
   expect([storedScores(), phone.data.connection.getState().online]).toEqual([[7], true]);
 });
 
+test('one sheet that keeps making the server fail is retried less and less often', async () => {
+  const { phone, pass } = await createHome({ random: () => 0.999 });
+  phone.intercept('GET /sheets', refuseWith(500, 'internal'));
+  phone.data.connection.subscribe(({ online }) => online && phone.sheet('cubes'));
+  await phone.sheet('cubes');
+  for (let second = 0; second < 100; second += 1) await pass(1000);
+  expect(phone.requests.filter((line) => line.includes('cubes')).length).toSatisfy(
+    (tries) => tries > 3 && tries < 10,
+  );
+});
+
 test.each([200, 401, 404])(
   'a Wi-Fi portal’s %i page is taken for neither a receipt nor a refusal',
   async (status) => {

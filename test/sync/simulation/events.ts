@@ -30,6 +30,8 @@ async function takeQuiz(world, phone, { profileId, lessonId }) {
     lessonId,
     score: quizzes.submit(pool).score,
   });
+  // The worst moment: the history has taken the quiz in, and the outbox has not yet let go of it.
+  if (dice.chance(0.25)) phone.storage.diesAtRemoval = true;
 }
 
 async function doExercises(world, phone, { profileId, lessonId }) {

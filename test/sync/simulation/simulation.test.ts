@@ -6,7 +6,8 @@ import { startStudyServer } from '../../support/study';
 import { playEvent, setNetwork } from './events';
 import { createWorld, LESSON_IDS } from './world';
 
-const { SEEDS = 6, FIRST_SEED = 1 } = process.env;
+const SEEDS = Number(process.env.SEEDS ?? 6);
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const EVENTS_A_RUN = 70;
 
 let server;
@@ -66,7 +67,7 @@ async function checkPupil({ phones, finished }, profileId) {
     expect(data.history.view(profileId).summary).toEqual(foldHistory(EMPTY_SUMMARY, history));
 }
 
-const seeds = Array.from({ length: Number(SEEDS) }, (_, index) => Number(FIRST_SEED) + index);
+const seeds = Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index);
 
 test.each(seeds)(
   'all finished work is stored once, under the right pupil, and devices agree (seed %i)',
@@ -82,7 +83,7 @@ test.each(seeds)(
 
     for (const phone of phones) {
       if (phone.storage.isDead()) await phone.launch();
-      phone.storage.changesLeft = Infinity;
+      Object.assign(phone.storage, { changesLeft: Infinity, diesAtRemoval: false });
       setNetwork(phone, true);
       void phone.data.wake();
     }

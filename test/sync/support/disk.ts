@@ -11,7 +11,12 @@ export function createDisk() {
 
     /** One run of the app's view of it. After `changesLeft` more changes, that run is dead. */
     mount(onChangedElsewhere: (key: string) => void) {
-      const run = { changesLeft: Infinity, isDead: () => run.changesLeft < 0, onChangedElsewhere };
+      const run = {
+        changesLeft: Infinity,
+        diesAtRemoval: false,
+        isDead: () => run.changesLeft < 0,
+        onChangedElsewhere,
+      };
       const tell = (key) =>
         tabs.forEach((tab) => tab !== run && setImmediate(() => tab.isDead() || tab.onChangedElsewhere(key)));
       tabs.add(run);
@@ -27,6 +32,7 @@ export function createDisk() {
           if (value !== old) tell(key);
         },
         async multiRemove(keys) {
+          if (run.diesAtRemoval) run.changesLeft = 0;
           if (run.changesLeft-- <= 0) return never();
           keys.filter((key) => disk.entries.delete(key)).forEach(tell);
         },
