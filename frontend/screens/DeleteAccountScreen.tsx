@@ -19,7 +19,7 @@ import { showBanner } from '../stores/bannerStore';
 import { failureMessage } from '../utils/failureMessage';
 
 export function DeleteAccountScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { account } = useDevice();
   const email = useAccount()?.email ?? t('deletion.yourAddress');
   const renews = useEntitlement()?.willRenew;
@@ -30,7 +30,7 @@ export function DeleteAccountScreen() {
   const [deleting, whileDeleting] = useBusy();
 
   const sendCode = async () => {
-    const outcome = await whileSending(account.requestDeletionCode());
+    const outcome = await whileSending(account.requestDeletionCode(i18n.language));
     setError(outcome.ok ? undefined : failureMessage(outcome.reason));
     if (!outcome.ok) return;
     if (sent) showBanner(t('deletion.resent'), 'success');
