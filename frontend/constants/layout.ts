@@ -39,7 +39,7 @@ export const SIZE = {
   rail: 232,
   narrowColumn: 480,
   column: 760,
-  icon: { tiny: 14, small: 16, regular: 20, large: 24, huge: 36 },
+  icon: { tiny: 12, small: 16, regular: 20, large: 24, huge: 36 },
   tile: { small: 34, regular: 42, large: 72 },
   avatar: { small: 44, large: 84 },
 };

@@ -1,15 +1,16 @@
 // Dresses react-native-paper in the app's theme.
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import type { Theme } from './theme';
 
-export function toPaperTheme({ dark, colors, tones, fonts, reducedMotion }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+/** Both themes grow from the default one: importing MD3DarkTheme would bring all of Paper into the bundle. */
+export function toPaperTheme({ dark, colors, tones, fonts, reducedMotion }: Theme) {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     animation: { scale: reducedMotion ? 0 : 1 },
     fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal' } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: tones.primary.fill,
       onPrimary: colors.onPrimary,
       background: colors.page,

@@ -9,13 +9,13 @@ export function useRestore() {
   const { subscription } = useDevice();
   const [restoring, during] = useBusy();
 
+  // With no store here, the server may still know of a subscription bought elsewhere.
+  const find = async () => {
+    if (subscription.canPurchase) return subscription.restore();
+    return (await subscription.recheck()) === 'premium' ? 'premium' : 'noStore';
+  };
   const restore = async () => {
-    // With no store here, the server may still know of a subscription bought elsewhere.
-    const result = await during<'premium' | 'none' | 'failed' | 'pending' | 'inUse' | 'refused' | 'noStore'>(
-      subscription.canPurchase
-        ? subscription.restore()
-        : subscription.recheck().then((access) => (access === 'premium' ? access : 'noStore')),
-    );
+    const result = await during(find());
     if (result === 'premium') showBanner(t('subscription.restored'), 'success');
     else if (result === 'failed') showBanner(t('subscription.restoreFailed'), 'danger');
     else showBanner(t(`subscription.${result}`));

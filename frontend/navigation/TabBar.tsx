@@ -57,6 +57,8 @@ const useStyles = makeStyles(({ colors, radius, shadow, size, space }, homeBar: 
     height: size.tabBar,
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
+    borderWidth: size.hairline,
+    borderColor: colors.track,
     backgroundColor: colors.bar,
     boxShadow: shadow.floating,
   },

@@ -27,6 +27,9 @@
       }
       :focus-visible {
         outline: 3px solid var(--focus-ring, Highlight);
+      }
+      /* No weight, so that a row inside a card can draw its ring inwards. */
+      :where(:focus-visible) {
         outline-offset: 2px;
       }
     </style>

@@ -3,11 +3,9 @@ import { standing } from '@pupitre/core';
 import { useTranslation } from 'react-i18next';
 import { Awaited } from '../components/Awaited';
 import { DetailHeader } from '../components/DetailHeader';
-import { IconTile } from '../components/IconTile';
 import { Screen } from '../components/Screen';
 import { EmptyState } from '../components/StateView';
 import { ChapterCard } from '../components/subjects/ChapterCard';
-import { subjectLook } from '../constants/subjects';
 import { useCatalogue } from '../hooks/useContent';
 import { useSummary } from '../hooks/useStudy';
 import type { ScreenProps } from '../navigation/routes';
@@ -25,7 +23,6 @@ export function ChapterListScreen({ route, navigation }: ScreenProps<'ChapterLis
         <DetailHeader
           title={subject?.name ?? t('screens.ChapterList')}
           subtitle={subject && t('chapters.doneOf', { count: done, total })}
-          trailing={subject && <IconTile {...subjectLook(subject.id)} />}
         />
       }
     >

@@ -29,7 +29,7 @@ export function PrivacyRow() {
     <MenuRow
       icon="shield-checkmark-outline"
       label={t('account.privacy')}
-      onPress={() => openBrowserAsync(`${baseUrl}/privacy?lang=${i18n.language}`)}
+      onPress={() => openBrowserAsync(`${baseUrl}/privacy?ui_locales=${i18n.language}`)}
     />
   );
 }

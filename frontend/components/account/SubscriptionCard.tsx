@@ -46,8 +46,14 @@ export function SubscriptionCard() {
           />
         )}
       </View>
-      <MenuRow icon="card-outline" label={t('subscription.manage')} onPress={manage} />
-      <MenuRow icon="refresh-outline" label={t('subscription.restore')} busy={restoring} onPress={restore} />
+      <MenuRow icon="card-outline" tone="primary" label={t('subscription.manage')} onPress={manage} />
+      <MenuRow
+        icon="refresh-outline"
+        tone="primary"
+        label={t('subscription.restore')}
+        busy={restoring}
+        onPress={restore}
+      />
     </MenuCard>
   );
 }

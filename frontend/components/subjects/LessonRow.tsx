@@ -53,10 +53,10 @@ export const LessonRow = memo(function LessonRow({ lesson, studied, premium, off
                 <Icon
                   name={icon}
                   size="small"
-                  color={locked ? 'accent' : 'muted'}
+
                   label={t(`chapters.parts.${key}`)}
                 />
-                {locked && <Icon name="lock-closed" size="tiny" color="accent" label={t('common.locked')} />}
+                {locked && <Icon name="lock-closed" size="tiny" color="neutral" label={t('common.locked')} />}
               </View>
             );
           })}
@@ -97,5 +97,5 @@ const useStyles = makeStyles(({ tones, radius, size, space }) => ({
     paddingVertical: space.xxs,
     borderRadius: radius.small,
   },
-  locked: { backgroundColor: tones.accent.tint },
+  locked: { backgroundColor: tones.neutral.tint },
 }));
