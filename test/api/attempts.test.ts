@@ -61,6 +61,13 @@ it('only moves an unfinished attempt forward', async () => {
   expect((await pupil.feed()).lessons).toEqual([]);
 });
 
+it('keeps the fuller answers when a device gives no time of last activity', async () => {
+  const attempt = started({ answers: firstChoices(1), lastActivityAt: undefined });
+  await send(attempt);
+  await send({ ...attempt, answers: firstChoices(2) });
+  expect((await send(attempt)).answers).toEqual(firstChoices(2));
+});
+
 it('reads an attempt idle for over 24 hours as abandoned, and still takes its late submission', async () => {
   const attempt = started({ lastActivityAt: server.time() });
   const storedState = async () =>

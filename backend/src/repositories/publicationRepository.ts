@@ -30,12 +30,6 @@ export const findPublication = (db: Db) =>
 export type Publication = Awaited<ReturnType<typeof findPublication>>;
 export type LessonRow = Publication['lessons'][number];
 
-export async function hasPublishedLessons(db: Db): Promise<boolean> {
-  return Boolean(
-    await db.selectFrom('lessons').select('id').where('published', '=', true).limit(1).executeTakeFirst(),
-  );
-}
-
 export interface PartKey {
   lessonId: string;
   part: PartName;

@@ -94,11 +94,14 @@ export async function searchLessons(pool: Pool, { required, query, grade, allGra
   const { rows } = await pool.query<{ id: string; course_text: string }>({
     name: 'search-lessons',
     text: `
-      with exact as materialized (select plainto_tsquery('lesson_french', search_text($3)) as words)
-      select id, course_text from lessons, exact
-      where all_words @@ $1::tsquery and (grade = $4 or ($5 and published))
-      order by grade = $4 desc, heading_words @@ $2::tsquery desc, heading_words @@ $1 desc,
-        heading_words @@ exact.words desc, ts_rank(heading_words || all_words, $1) desc, id
+      with exact as materialized (select plainto_tsquery('lesson_french', search_text($3)) as words), shortlist as (
+        select id, course_text, all_words,
+          array[grade = $4, heading_words @@ $2::tsquery, heading_words @@ $1::tsquery, heading_words @@ exact.words] as merits
+        from lessons, exact
+        where all_words @@ $1 and (grade = $4 or ($5 and published))
+        order by merits desc fetch first $6 rows with ties
+      )
+      select id, course_text from shortlist order by merits desc, ts_rank(all_words, $1) desc, id
       limit $6`,
     values: [toTsQuery(required), toTsQuery(required, 'A'), query, grade, allGrades, limit],
   });

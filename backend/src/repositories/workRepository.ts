@@ -26,6 +26,7 @@ function ownedWrite(name: string, write: string, followUp = '') {
     (await pool.query<{ outcome: Outcome }>({ name, text, values })).rows[0]?.outcome;
 }
 
+// An attempt only moves forward: to its submission, to a later activity, to being abandoned, or to more answers.
 const writeAttempt = ownedWrite(
   'save-attempt',
   `insert into attempts as stored (profile_id, revision, id, lesson_id, pool_version, question_ids, answers,
@@ -36,7 +37,8 @@ const writeAttempt = ownedWrite(
      state = $8, score = $9, missed = $10, started_at = least(stored.started_at, $11),
      last_activity_at = $12, finished_at = $13
    where stored.state <> 'submitted' and (
-     $8 = 'submitted' or $12 > stored.last_activity_at or ($8 = 'abandoned' and stored.state = 'inProgress'))`,
+     $8 = 'submitted' or $12 > stored.last_activity_at or stored.state = 'inProgress' and (
+       $8 = 'abandoned' or $12 = stored.last_activity_at and $7 @> stored.answers and $7 <> stored.answers))`,
   `, best as (
      insert into lesson_progress as stored (profile_id, revision, lesson_id, best_quiz_pct, last_opened_at)
      select profile_id, revision, lesson_id, $14, started_at from saved where state = 'submitted'

@@ -42,9 +42,13 @@ function excerptAt(text: string, position: number): string {
   const earlier = /^.*([.!?] |\n)/s.exec(lead)?.[0];
   const midSentence = from > 0 && !earlier;
   const start = from + (midSentence ? lead.indexOf(' ') + 1 : (earlier?.length ?? 0));
-  const passage = text.slice(start, start + EXCERPT_LENGTH).replace(/\s*\n\s*/g, ' ');
+  // A heading or a table cell ends with no full stop, and would run into the next line.
+  const passage = text
+    .slice(start, start + EXCERPT_LENGTH)
+    .replace(/([.!?:;…])\n+/g, '$1 ')
+    .replace(/\n+/g, ' · ');
   const whole = start + EXCERPT_LENGTH >= text.length;
-  return (midSentence ? '… ' : '') + (whole ? passage : passage.replace(/[.,]? [^ ]*$/, '…'));
+  return (midSentence ? '… ' : '') + (whole ? passage : passage.replace(/[\s.,:;…·]* [^ ]*$/, '…'));
 }
 
 export async function search(
