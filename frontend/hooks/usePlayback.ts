@@ -4,13 +4,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Playhead } from '../utils/playhead';
 
 const FOLLOW_MS = 200;
 const SAVE_MS = 10_000;
 /** A second error within this time is not a lapsed address. */
 const RENEWAL_PAUSE_MS = 60_000;
+
+/** Browsers refuse to play sound on a page that nobody has touched yet. */
+const soundIsBlocked = () => Platform.OS === 'web' && navigator.userActivation?.hasBeenActive === false;
 
 export interface PlaybackOptions {
   video: Video;
@@ -41,6 +44,7 @@ export function usePlayback({ video, head, storedPosition, onRenew, onFail }: Pl
 
   useEventListener(player, 'statusChange', ({ status }) => {
     setWaiting(status === 'loading');
+    if (soundIsBlocked()) head.setPlaying(false);
     if (status === 'readyToPlay') head.attach(player, video.seconds, storedPosition);
     if (status === 'error') {
       if (Date.now() - failedAt.current > RENEWAL_PAUSE_MS) renew();

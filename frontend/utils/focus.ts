@@ -4,6 +4,9 @@ import { AccessibilityInfo, Platform, type View } from 'react-native';
 /** Spread on a view that code may focus but that the Tab key skips. */
 export const FOCUS_TARGET = Platform.OS === 'web' ? ({ tabIndex: -1 } as const) : {};
 
+/** Such a view is no control, so it shows no ring. Only a style outside a style sheet outweighs the page's. */
+export const NO_RING = { outlineWidth: 0 };
+
 export function moveFocus(view: View | null): void {
   if (!view) return;
   if (Platform.OS !== 'web') AccessibilityInfo.sendAccessibilityEvent(view, 'focus');

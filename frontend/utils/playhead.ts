@@ -21,7 +21,7 @@ export class Playhead {
     if (!this.seconds) this.position = this.saved = resumePosition(stored, seconds);
     this.seconds = seconds;
     this.player = player;
-    player.currentTime = this.position;
+    if (this.position) player.currentTime = this.position;
     player.playbackRate = this.speed;
     this.setPlaying(this.wantsToPlay);
   }
@@ -49,7 +49,9 @@ export class Playhead {
   }
 
   follow(): void {
-    if (this.player && this.position < this.seconds) this.reach(this.player.currentTime);
+    // A phone's player still says 0 while its resume jump is under way.
+    const reached = this.player?.currentTime;
+    if (reached && this.position < this.seconds) this.reach(reached);
   }
 
   finish(): void {

@@ -48,7 +48,8 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
   const scroll = useRef<ScrollView>(null);
   const buttons = useRef<View>(null);
   const labels = exerciseSolution(item);
-  const [order, setOrder] = useState(() => dealTiles(labels, Math.random));
+  const [dealt] = useState(() => dealTiles(labels, Math.random));
+  const [order, setOrder] = useState(dealt);
   const [placed, setPlaced] = useState(() => labels.map((): number | null => null));
   const [typed, setTyped] = useState(() => labels.map(() => ''));
   const [marks, setMarks] = useState<Marks>(null);
@@ -57,7 +58,8 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
     item.kind === 'blank'
       ? typed
       : (item.kind === 'order' ? order : placed).map((tile) => labels[tile ?? -1]);
-  const untouched = !given.some((label) => label?.trim());
+  // Until the board is touched there is nothing to check, so a double tap on Continue costs no first try.
+  const untouched = item.kind === 'order' ? order === dealt : !given.some((label) => label?.trim());
   const right = !!marks?.every(Boolean);
   const kind = t(`exercises.kinds.${item.kind}`);
 
@@ -87,8 +89,8 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
           <Button variant="secondary" label={t('exercises.tryAgain')} onPress={() => setMarks(null)} />
         )}
         <Button
-          variant={!marks && untouched ? 'secondary' : 'primary'}
-          label={t(marks ? 'common.continue' : untouched ? 'exercises.skip' : 'exercises.check')}
+          disabled={!marks && untouched}
+          label={t(marks ? 'common.continue' : 'exercises.check')}
           onPress={marks ? onNext : check}
         />
       </ButtonRow>
@@ -108,7 +110,7 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
           <OrderBoard steps={item.steps} order={order} marks={marks} onChange={setOrder} />
         )}
         {item.kind === 'match' && (
-          <MatchBoard item={item} placed={placed} marks={marks} onChange={setPlaced} />
+          <MatchBoard item={item} dealt={dealt} placed={placed} marks={marks} onChange={setPlaced} />
         )}
         {item.kind === 'blank' && (
           <BlankBoard item={item} typed={typed} marks={marks} onChange={setTyped} onSubmit={checkTyped} />
@@ -118,6 +120,7 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
             <Solution item={item} right={right} />
           </View>
         )}
+        {!marks && untouched && <Button compact variant="text" label={t('exercises.skip')} onPress={check} />}
       </Step>
     </Screen>
   );

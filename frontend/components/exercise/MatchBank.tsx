@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
-import { FOCUS_TARGET, moveFocus } from '../../utils/focus';
+import { FOCUS_TARGET, moveFocus, NO_RING } from '../../utils/focus';
 import { spokenText } from '../../utils/spokenText';
 import { RichText } from '../sheet/RichText';
 import { Tappable } from '../Tappable';
@@ -34,7 +34,7 @@ export function MatchBank({ labels, loose, term, onPick }: Props) {
       {...FOCUS_TARGET}
       role="group"
       aria-label={term && t('exercises.pickFor', { term: spokenText(term) })}
-      style={styles.bank}
+      style={[styles.bank, NO_RING]}
     >
       <Text centered variant="caption">
         {t(term ? 'exercises.matchHint' : 'exercises.allPlaced')}
@@ -56,7 +56,7 @@ export function MatchBank({ labels, loose, term, onPick }: Props) {
 }
 
 const useStyles = makeStyles(({ tones, size, space }) => ({
-  bank: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm, outlineWidth: 0 },
+  bank: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
   loose: {
     minWidth: size.row,

@@ -1,7 +1,6 @@
 // Pairs to make: a tile from the bank goes into the waiting slot, and a tap on a slot gives its tile back.
-import { dealTiles, plainText, type ExerciseItem } from '@pupitre/core';
+import { plainText, type ExerciseItem } from '@pupitre/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAssets } from '../../hooks/useAssets';
 import { makeStyles } from '../../hooks/useTheme';
@@ -19,17 +18,17 @@ const LARGE_BANK = 60;
 
 interface Props {
   item: Extract<ExerciseItem, { kind: 'match' }>;
+  /** The order of the tiles in the bank. */
+  dealt: number[];
   /** For each pair, the index of the pair whose right side was put there. */
   placed: (number | null)[];
   marks: Marks;
   onChange: (placed: (number | null)[]) => void;
 }
 
-export function MatchBoard({ item: { headers, pairs }, placed, marks, onChange }: Props) {
-  const { t } = useTranslation();
+export function MatchBoard({ item: { headers, pairs }, dealt, placed, marks, onChange }: Props) {
   const styles = useStyles();
   const labels = pairs.map(([, right]) => right);
-  const [dealt] = useState(() => dealTiles(labels, Math.random));
   const [chosenSlot, setChosenSlot] = useState(0);
   const waiting = placed[chosenSlot] === null ? chosenSlot : placed.indexOf(null);
   const [left, right] = tableColumns(pairs, useAssets()).map(({ least, ideal }) => ({
@@ -51,7 +50,7 @@ export function MatchBoard({ item: { headers, pairs }, placed, marks, onChange }
         <MatchSlot
           term={term}
           tile={labels[placed[slot] ?? -1]}
-          waiting={slot === waiting}
+          waiting={!marks && slot === waiting}
           mark={markOf(marks, slot)}
           textStyle={styles.text}
           onPress={() => fill(slot, null)}

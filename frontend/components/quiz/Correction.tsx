@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AssetsContext } from '../../hooks/useAssets';
 import { makeStyles } from '../../hooks/useTheme';
 import type { AskedQuestion } from '../../types/question';
+import { writtenNumber } from '../../utils/writtenNumber';
 import { Badge } from '../Badge';
 import { RichText } from '../sheet/RichText';
 import { StripeCard } from '../StripeCard';
@@ -21,18 +22,14 @@ const joined = (...parts: (string | null | undefined)[]) =>
 function answerLines(question: Question, answer: Answer): string[] {
   if (typeof answer !== 'string') return question.choices.filter((_, index) => answer.includes(index));
   const unit = question.kind === 'numeric' ? question.key.unit : null;
-  return [joined(answer.trim(), readNumber(answer) && unit)];
+  return [readNumber(answer) ? joined(writtenNumber(answer), unit) : joined(answer)];
 }
 
 function keyLines(question: Question): string[] {
   if (question.kind !== 'numeric') return answerLines(question, question.correct);
-  const { value, tolerance, unit } = question.key;
+  const { value, tolerance = '0', unit } = question.key;
   return [
-    joined(
-      value.replace('.', ','),
-      question.tolerance ? `±\u00a0${tolerance?.replace('.', ',')}` : null,
-      unit,
-    ),
+    joined(writtenNumber(value), question.tolerance ? `±\u00a0${writtenNumber(tolerance)}` : null, unit),
   ];
 }
 
@@ -70,6 +67,9 @@ export function Correction({
           <Badge tone={tone} icon={right ? 'checkmark-circle' : 'close-circle'} label={t(verdict)} />
         </CardTop>
         <Prompt small of={question} />
+        {question.kind === 'numeric' && question.key.form && (
+          <Text variant="caption">{t(`quiz.forms.${question.key.form}`)}</Text>
+        )}
         {isAnswered(answer) && (
           <AnswerBox label={t('quiz.yourAnswer')} lines={answerLines(question, answer)} tone={tone} />
         )}

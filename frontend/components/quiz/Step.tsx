@@ -2,7 +2,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
-import { FOCUS_TARGET, moveFocus } from '../../utils/focus';
+import { FOCUS_TARGET, moveFocus, NO_RING } from '../../utils/focus';
 import { Appear } from '../Appear';
 
 export function Step({ label, children }: { label: string; children: ReactNode }) {
@@ -11,11 +11,11 @@ export function Step({ label, children }: { label: string; children: ReactNode }
   useEffect(() => moveFocus(view.current), []);
   return (
     <Appear>
-      <View ref={view} {...FOCUS_TARGET} role="group" aria-label={label} style={styles.step}>
+      <View ref={view} {...FOCUS_TARGET} role="group" aria-label={label} style={[styles.step, NO_RING]}>
         {children}
       </View>
     </Appear>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ step: { gap: space.md, outlineWidth: 0 } }));
+const useStyles = makeStyles(({ space }) => ({ step: { gap: space.md } }));

@@ -1,5 +1,5 @@
 // Draws a figure's SVG in the theme's colours and the app's fonts, as wide as its parent.
-import { darkenFigure, type Figure } from '@pupitre/core';
+import { darkenFigure, FIGURE_COLORS, type Figure } from '@pupitre/core';
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parse, SvgAst, type XmlAST } from 'react-native-svg';
@@ -7,6 +7,9 @@ import { INTER } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
 const FILL = { width: '100%', height: '100%', style: StyleSheet.absoluteFill };
+const INKS = Object.values(FIGURE_COLORS).flatMap((color) =>
+  color === FIGURE_COLORS.paper ? [] : color.light,
+);
 const ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&quot;': '"', '&amp;': '&' };
 
 /** Each weight of Inter is a family of its own in the app, and the SVG parser leaves entities as they are. */
@@ -25,7 +28,9 @@ function setInAppFonts(node: XmlAST): XmlAST {
 }
 
 export function FigureDrawing({ figure }: { figure: Figure }) {
-  const { dark } = useTheme();
+  // An author's own drawing has no dark twin, and stays on white paper.
+  const inPalette = INKS.some((ink) => figure.svg.includes(ink));
+  const dark = useTheme().dark && inPalette;
   // The figure's place is kept at once; its hundreds of shapes follow the first paint.
   const svg = useDeferredValue(figure.svg, '');
   const drawing = useMemo(
@@ -34,8 +39,10 @@ export function FigureDrawing({ figure }: { figure: Figure }) {
   );
   const shape = { width: '100%', aspectRatio: figure.width / figure.height } as const;
   return (
-    <View aria-hidden style={shape}>
+    <View aria-hidden style={[shape, !inPalette && styles.paper]}>
       {drawing || null}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ paper: { backgroundColor: FIGURE_COLORS.paper.light } });

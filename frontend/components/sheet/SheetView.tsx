@@ -1,12 +1,18 @@
 // A whole sheet, one card a section. The first screenful is painted before the rest is drawn.
 import type { Sheet, SheetBlock } from '@pupitre/core';
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 import { AssetsContext } from '../../hooks/useAssets';
-import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { makeStyles } from '../../hooks/useTheme';
 import { Card } from '../Card';
 import { Blocks } from './Blocks';
 
-const FIRST_BLOCKS = { phone: 4, wide: 7 };
+const FIRST_BLOCKS = 5;
+
+/** The first pass stops short of a table, which costs as much as the rest of the screen. */
+function firstPass(blocks: readonly SheetBlock[]): number {
+  const table = blocks.findIndex(({ type }, index) => index > 0 && type === 'table');
+  return table > 0 ? Math.min(table, FIRST_BLOCKS) : FIRST_BLOCKS;
+}
 
 function splitSections(blocks: readonly SheetBlock[]): SheetBlock[][] {
   const sections: SheetBlock[][] = [];
@@ -20,13 +26,16 @@ function splitSections(blocks: readonly SheetBlock[]): SheetBlock[][] {
 
 /** `children` follow the last section. */
 export function SheetView({ sheet, children }: { sheet: Sheet; children: ReactNode }) {
-  const { wide } = useTheme();
   const styles = useStyles();
-  const whole = useDeferredValue(true, false);
-  const blocks = whole ? sheet.blocks : sheet.blocks.slice(0, FIRST_BLOCKS[wide ? 'wide' : 'phone']);
+  const [drawn, setDrawn] = useState(() => firstPass(sheet.blocks));
+  const whole = drawn >= sheet.blocks.length;
+  useEffect(() => {
+    if (!whole) startTransition(() => setDrawn(2 * drawn + 1));
+  }, [whole, drawn]);
+
   return (
     <AssetsContext value={sheet.assets}>
-      {splitSections(blocks).map((section, index) => (
+      {splitSections(sheet.blocks.slice(0, drawn)).map((section, index) => (
         <Card key={index} contentStyle={styles.section}>
           <Blocks blocks={section} />
         </Card>

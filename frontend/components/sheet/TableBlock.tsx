@@ -11,8 +11,9 @@ import { SideScroll } from './SideScroll';
 const CENTRED_EM = 4.5;
 
 export function TableBlock({ rows }: { rows: string[][] }) {
-  const { space } = useTheme();
-  const styles = useStyles();
+  const { space, wide } = useTheme();
+  // Fractions are set in small digits, which a phone's smaller table text would make unreadable.
+  const styles = useStyles(wide || rows.flat().some((cell) => cell.includes('\\frac')));
   const assets = useAssets();
   const columns = useMemo(() => tableColumns(rows, assets), [rows, assets]);
   const em = styles.text.fontSize * PixelRatio.getFontScale();
@@ -49,7 +50,7 @@ export function TableBlock({ rows }: { rows: string[][] }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space, type, wide }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space, type }, large: boolean) => ({
   frame: {
     borderRadius: radius.tile,
     borderWidth: size.hairline,
@@ -63,7 +64,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, type, wide }) => ({
   ruled: { borderTopWidth: size.hairline, borderTopColor: colors.hairline },
   cell: { justifyContent: 'center', paddingHorizontal: space.md / 2, paddingVertical: space.between },
   text: {
-    fontSize: (wide ? type.body : type.caption).fontSize,
-    lineHeight: (wide ? type.body : type.caption).lineHeight + 1,
+    fontSize: (large ? type.body : type.caption).fontSize,
+    lineHeight: (large ? type.body : type.caption).lineHeight + 1,
   },
 }));

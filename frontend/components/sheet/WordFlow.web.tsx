@@ -1,5 +1,5 @@
 // Sets text with formulas in the browser's own lines, where it stays selectable.
-import { Fragment, type CSSProperties } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { IN_FRENCH } from '../../constants/reading';
 import { useAssets } from '../../hooks/useAssets';
@@ -19,20 +19,27 @@ export function WordFlow({ words, look, formulaEm, draw }: WordFlowProps) {
   const assets = useAssets();
   const { width } = useWindowDimensions();
 
-  const drawWord = (word: Word) => {
-    if (!word.spans.some(isBox)) return word.spans.map(draw);
-    const glued = <span style={GLUED}>{word.spans.map(draw)}</span>;
-    return needsOwnLine(word, assets, formulaEm, width) ? <SideScroll>{glued}</SideScroll> : glued;
-  };
+  const nodes: ReactNode[] = [];
+  // Plain words are joined again, so that a paragraph stays a few nodes.
+  const add = (node: ReactNode) =>
+    nodes.push(typeof node === 'string' && typeof nodes.at(-1) === 'string' ? `${nodes.pop()}${node}` : node);
+
+  for (const word of words) {
+    if (word.spans.some(isBox)) {
+      const key = nodes.length;
+      const glued = (
+        <span key={key} style={GLUED}>
+          {word.spans.map(draw)}
+        </span>
+      );
+      add(needsOwnLine(word, assets, formulaEm, width) ? <SideScroll key={key}>{glued}</SideScroll> : glued);
+    } else for (const span of word.spans) add(draw(span, nodes.length));
+    add(word.gap);
+  }
 
   return (
     <Text {...IN_FRENCH} {...look}>
-      {words.map((word, index) => (
-        <Fragment key={index}>
-          {drawWord(word)}
-          {word.gap}
-        </Fragment>
-      ))}
+      {nodes}
     </Text>
   );
 }
