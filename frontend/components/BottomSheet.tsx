@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
@@ -20,7 +20,7 @@ interface Props {
 export function BottomSheet({ visible, title, onClose, padded, children }: Props) {
   const { t } = useTranslation();
   const { size } = useTheme();
-  const styles = useStyles();
+  const styles = useStyles(useSafeAreaInsets().bottom);
   if (!visible) return null;
   return (
     <Modal
@@ -33,7 +33,7 @@ export function BottomSheet({ visible, title, onClose, padded, children }: Props
       <View style={styles.backdrop} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <Appear from={size.row} style={styles.sheet}>
-          <SafeAreaView edges={['bottom']} style={styles.inside}>
+          <View style={styles.inside}>
             <View style={styles.handle} />
             <View style={styles.header}>
               <Text variant="heading" level={2} style={styles.title}>
@@ -44,14 +44,14 @@ export function BottomSheet({ visible, title, onClose, padded, children }: Props
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.padded}>
               {children}
             </ScrollView>
-          </SafeAreaView>
+          </View>
         </Appear>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space, wide }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space, wide }, homeBar: number) => ({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   frame: {
     flex: 1,
@@ -68,7 +68,7 @@ const useStyles = makeStyles(({ colors, radius, size, space, wide }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  inside: { flexShrink: 1, paddingTop: space.between, paddingBottom: space.lg },
+  inside: { flexShrink: 1, paddingTop: space.between, paddingBottom: space.lg + homeBar },
   handle: {
     alignSelf: 'center',
     width: size.target,

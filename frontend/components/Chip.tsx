@@ -71,7 +71,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    minWidth: size.row,
+    minWidth: size.chip,
     maxWidth: '100%',
     paddingHorizontal: space.card,
     paddingVertical: space.sm,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../constants/colors';
 import type { IconName } from '../constants/icons';
-import { makeStyles } from '../hooks/useTheme';
+import { makeStyles, useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Spinner } from './Spinner';
@@ -35,6 +35,7 @@ export function MenuRow({
   busy,
   ...rest
 }: Props) {
+  const { roomyText } = useTheme();
   const styles = useStyles();
   const content = (
     <>
@@ -46,7 +47,7 @@ export function MenuRow({
         {!!caption && <Text variant="caption">{caption}</Text>}
       </View>
       {trailing}
-      {busy ? <Spinner /> : chevron && <Icon name="chevron-forward" size="small" />}
+      {busy ? <Spinner /> : chevron && !roomyText && <Icon name="chevron-forward" size="small" />}
     </>
   );
   if (!onPress)

@@ -33,6 +33,7 @@ export const SIZE = {
   progressBar: 8,
   target: 44,
   control: 52,
+  chip: 56,
   row: 60,
   tabBar: 70,
   tabPill: { width: 76, height: 52 },

@@ -3,7 +3,7 @@ import { DARK_COLORS, DARK_TONES, LIGHT_COLORS, LIGHT_TONES } from './colors';
 import { RADIUS, SIZE, SPACE } from './layout';
 import {
   DYSLEXIC,
-  DYSLEXIC_FACTOR,
+  DYSLEXIC_FIT,
   INTER,
   MAX_LABEL_FACTOR,
   TEXT_SIZE_FACTOR,
@@ -33,18 +33,17 @@ export interface TypeStyle {
 
 function typeStyle(variant: TextVariant, options: ThemeOptions): TypeStyle {
   const step: TypeStep = TYPE_SCALE[variant];
-  const oneLine = variant === 'tab' || variant === 'button';
-  const spaced = options.wideSpacing && !oneLine;
+  const { dyslexicFont, windowScale } = options;
   const chosen = TEXT_SIZE_FACTOR[options.textSize];
-  const factor =
-    options.windowScale * (oneLine ? Math.min(chosen, options.dyslexicFont ? 1 : MAX_LABEL_FACTOR) : chosen);
-  const fontSize = Math.round(step.size * factor * (options.dyslexicFont ? DYSLEXIC_FACTOR : 1));
-  const tracking = options.dyslexicFont ? 0 : (step.tracking ?? 0);
+  const factor = windowScale * (step.tight ? Math.min(chosen, MAX_LABEL_FACTOR) : chosen);
+  const fontSize = Math.round(step.size * factor * (dyslexicFont ? DYSLEXIC_FIT.size : 1));
+  const spaced = options.wideSpacing && !step.tight;
+  const trackingEm = (dyslexicFont ? DYSLEXIC_FIT.trackingEm : 0) + (spaced ? WIDE_SPACING.trackingEm : 0);
   return {
-    fontFamily: (options.dyslexicFont ? DYSLEXIC : INTER)[step.weight],
+    fontFamily: (dyslexicFont ? DYSLEXIC : INTER)[step.weight],
     fontSize,
     lineHeight: Math.round(step.line * factor * (spaced ? WIDE_SPACING.line : 1)),
-    letterSpacing: spaced ? fontSize * WIDE_SPACING.trackingEm : tracking,
+    letterSpacing: dyslexicFont || spaced ? fontSize * trackingEm : (step.tracking ?? 0),
   };
 }
 

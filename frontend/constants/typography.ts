@@ -22,20 +22,22 @@ export interface TypeStep {
   line: number;
   weight: Weight;
   tracking?: number;
+  /** Already large, or held to one line: reading comfort enlarges it only a little. */
+  tight?: boolean;
 }
 
 export const TYPE_SCALE = {
-  figure: { size: 32, line: 38, weight: 'heavy', tracking: -1 },
-  title: { size: 22, line: 28, weight: 'heavy', tracking: -0.5 },
+  figure: { size: 32, line: 38, weight: 'heavy', tracking: -1, tight: true },
+  title: { size: 22, line: 28, weight: 'heavy', tracking: -0.5, tight: true },
   heading: { size: 17, line: 23, weight: 'heavy', tracking: -0.3 },
   reading: { size: 16, line: 27, weight: 'regular' },
-  button: { size: 16, line: 22, weight: 'semibold' },
+  button: { size: 16, line: 22, weight: 'semibold', tight: true },
   row: { size: 15, line: 21, weight: 'semibold', tracking: -0.1 },
   body: { size: 15, line: 22, weight: 'regular' },
   label: { size: 13, line: 18, weight: 'semibold' },
   caption: { size: 13, line: 18, weight: 'regular' },
   badge: { size: 12, line: 16, weight: 'semibold' },
-  tab: { size: 11, line: 13, weight: 'semibold', tracking: -0.1 },
+  tab: { size: 11, line: 13, weight: 'semibold', tracking: -0.1, tight: true },
 } satisfies Record<string, TypeStep>;
 
 export type TextVariant = keyof typeof TYPE_SCALE;
@@ -45,7 +47,7 @@ export const TEXT_SIZE_FACTOR = { normal: 1, large: 1.15, larger: 1.3 };
 /** Labels of bars and buttons have a single line to fit in, so they grow no further than this. */
 export const MAX_LABEL_FACTOR = 1.1;
 
-/** OpenDyslexic draws much larger than Inter at the same size. */
-export const DYSLEXIC_FACTOR = 0.88;
+/** OpenDyslexic draws larger and wider than Inter at the same size. */
+export const DYSLEXIC_FIT = { size: 0.88, trackingEm: -0.05 };
 
 export const WIDE_SPACING = { line: 1.2, trackingEm: 0.05 };

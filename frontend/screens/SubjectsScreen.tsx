@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaited } from '../components/Awaited';
-import { Badge } from '../components/Badge';
 import { MenuCard } from '../components/MenuCard';
 import { MenuRow } from '../components/MenuRow';
 import { PageHeader } from '../components/PageHeader';
@@ -61,12 +60,12 @@ function SubjectRow({ subject }: { subject: Subject }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { done, total } = standing(useSummary(), lessonsOf(subject));
+  const size = `${t('subjects.chapters', { count: subject.chapters.length })} · ${t('subjects.lessons', { count: total })}`;
   return (
     <MenuRow
       {...subjectLook(subject.id)}
       label={subject.name}
-      caption={`${t('subjects.chapters', { count: subject.chapters.length })} · ${t('subjects.lessons', { count: total })}`}
-      trailing={done > 0 && <Badge tone="success" icon="checkmark" label={String(done)} />}
+      caption={done > 0 ? t('chapters.doneOf', { count: done, total }) : size}
       onPress={() => navigation.navigate('ChapterList', { subjectId: subject.id })}
     />
   );
