@@ -1,12 +1,23 @@
 // Bundles the workspaces' TypeScript into backend/dist. Libraries stay in node_modules.
 import { build, type Plugin } from 'esbuild';
+import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join, relative, resolve, sep } from 'node:path';
+
+const AUTHORING = resolve('../authoring');
+
+/** npm keeps some of authoring's libraries in that workspace: by name, dist would find another version. */
+function seenFromDist(library: string, importer: string): string {
+  const isNested = importer.startsWith(AUTHORING) && existsSync(join(AUTHORING, 'node_modules', library));
+  return isNested ? relative('dist', createRequire(importer).resolve(library)).replaceAll(sep, '/') : library;
+}
 
 const leaveLibrariesOut: Plugin = {
   name: 'leave-libraries-out',
   setup: (bundler) =>
-    bundler.onResolve({ filter: /^[^./]/ }, ({ path }) =>
-      path.startsWith('@pupitre/') ? null : { external: true },
+    bundler.onResolve({ filter: /^[^./]/ }, ({ path, importer }) =>
+      path.startsWith('@pupitre/') ? null : { path: seenFromDist(path, importer), external: true },
     ),
 };
 

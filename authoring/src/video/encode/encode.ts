@@ -12,8 +12,8 @@ const TIMEOUT_MS = 30 * 60_000;
 const words = (options: string) => options.split(/\s+/);
 
 // Nine frames in ten are repeats, so whatever runs on every frame is off: look-ahead, deblocking, sub-pixel motion.
-const PICTURE = words(`-vf fps=${FPS} -c:v libx264 -threads 1 -preset ultrafast -qp 26 -g ${FPS * 10}
-  -x264-params cabac=1:8x8dct=1:partitions=i8x8,i4x4
+const PICTURE = words(`-vf fps=${FPS} -c:v libx264 -threads 1 -preset ultrafast -qp 25 -g ${FPS * 10}
+  -x264-params cabac=1:8x8dct=1:partitions=i8x8,i4x4:dct-decimate=0:chroma-qp-offset=-4
   -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv`);
 const SOUND = words('-c:a aac -aac_coder fast -aac_pns 0 -q:a 0.6');
 
@@ -78,5 +78,10 @@ export async function encodeFilm(
   const soundFile = `${file}.pcm`;
   await writeFile(soundFile, film.sound.samples);
   const inputs = words(`-filter_threads 1 -f ivf -i pipe:0 -f s16le -ac 1 -ar ${film.sound.rate} -i`);
-  await writeMp4([...inputs, soundFile, ...PICTURE, ...SOUND], file, frames(film, onProgress));
+  // A fresh picture at each scene wipes the traces that a fade leaves.
+  const keyFrames = [
+    '-force_key_frames',
+    [0, ...film.scenes.map(({ start }) => (start + 1 / FPS).toFixed(2))].join(),
+  ];
+  await writeMp4([...inputs, soundFile, ...PICTURE, ...keyFrames, ...SOUND], file, frames(film, onProgress));
 }

@@ -5,7 +5,7 @@ import { LOGO_SIZE } from '../../look/logo';
 import type { Cover } from '../types';
 import { paintLogo } from './chrome';
 import { fittedText } from './pieces/text';
-import { at, type Brush, fillBox, FRAME, sized } from './tools/brush';
+import { at, type Brush, clipped, fillBox, FRAME, sized } from './tools/brush';
 
 const MARGIN = 96;
 const CURTAIN_SECONDS = 0.48;
@@ -19,8 +19,7 @@ function paintCurtain({ ctx }: Brush, y: number, paintContent: () => void) {
   if (Math.abs(y) >= FRAME.height) return;
   at(ctx, 0, y, () => {
     fillBox(ctx, FRAME, TONES.primary.fill);
-    ctx.clip();
-    for (const disc of DISCS) fillBox(ctx, disc, disc.color, disc.width / 2);
+    clipped(ctx, FRAME, 0, () => DISCS.forEach((disc) => fillBox(ctx, disc, disc.color, disc.width / 2)));
     paintContent();
   });
 }

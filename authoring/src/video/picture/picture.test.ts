@@ -45,9 +45,9 @@ const sceneOf = (blocks: SheetBlock[]): VideoScene => ({
   steps: blocks.map((block) => ({ kind: 'show', blocks: [block], narration: 'Un mot.' })),
 });
 
-async function shoot(scene: VideoScene) {
+async function shoot(scene: VideoScene, title = 'Leçon') {
   const threeSeconds = async () => ({ rate: 100, samples: Buffer.alloc(600) });
-  const film = await makeFilm({ title: 'Leçon', subtitle: '4e' }, { scenes: [scene], assets }, threeSeconds);
+  const film = await makeFilm({ title, subtitle: '4e' }, { scenes: [scene], assets }, threeSeconds);
   const frame = (time: number) => ({ nextChange: film.paint(time), pixels: Buffer.from(film.canvas.data()) });
   return { ...film, frame };
 }
@@ -105,6 +105,11 @@ it('brings on every kind of block with its narration, and counts a pause down', 
   for (const { start } of scenes[0].beats)
     expect(aboveTheBar(start + 0.2).equals(aboveTheBar(start + 2))).toBe(false);
   expect(captions.map(({ scene: title }) => title).slice(0, 2)).toEqual(['Titre', undefined]);
+});
+
+it("opens on the lesson's title", async () => {
+  const [one, other] = await Promise.all(['Rome', 'Athènes'].map((title) => shoot(sceneOf([]), title)));
+  expect(one.frame(0).pixels.equals(other.frame(0).pixels)).toBe(false);
 });
 
 it('never skips a frame that would have differed', async () => {
