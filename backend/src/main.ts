@@ -1,6 +1,7 @@
 // The production entry point: the API, the pages, the website and a worker, or a worker alone.
 import { Command } from 'commander';
 import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { loadEnvironment } from './config/environment';
 import { readSettings } from './config/settings';
@@ -35,6 +36,9 @@ async function work(parts: ServerParts) {
 async function start({ workerOnly }: { workerOnly?: boolean }) {
   const settings = readSettings(loadEnvironment());
   if (workerOnly || settings.runWorker) requireVideoTools(settings.voiceCommand);
+  await mkdir(settings.mediaDir, { recursive: true }).catch(({ message }: Error) => {
+    throw new SetupError(`MEDIA_DIR cannot be created (${message}).`);
+  });
   await (workerOnly ? work : serve)({
     settings,
     clock: Date,
