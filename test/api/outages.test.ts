@@ -1,7 +1,7 @@
 // A server process, or its database connections, killed in the middle of writes.
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { createClient } from '../support/client';
-import { type ServerProcess, startServerProcess } from '../support/processes';
+import { startServerProcess } from '../support/processes';
 import { type Pupil, startStudyServer, type StudyServer } from '../support/study';
 
 const ATTEMPTS = 120;
@@ -32,7 +32,10 @@ function createOutbox(pupil: Pupil) {
   const statuses = new Set<number>();
 
   /** Sends each unacknowledged attempt once, several at a time. */
-  async function flush({ url }: ServerProcess, onAcknowledged: (count: number) => unknown = () => undefined) {
+  async function flush(
+    { url }: { url: string },
+    onAcknowledged: (count: number) => unknown = () => undefined,
+  ) {
     const queue = attempts.filter(({ id }) => !acknowledged.has(id)).values();
     const device = async () => {
       for (const attempt of queue) {
@@ -50,14 +53,14 @@ function createOutbox(pupil: Pupil) {
   return { flush, acknowledged, statuses, stored, all: attempts.map(({ id }) => id).sort() };
 }
 
-it('loses nothing acknowledged when the server is killed, and stores the rest once afterwards', async () => {
+it('loses nothing acknowledged when the server is killed, and another stores the rest once', async () => {
   const outbox = createOutbox(await witness.addPupil());
   const victim = await startVictim();
   await outbox.flush(victim, (count) => count === 40 && victim.kill());
   expect(outbox.acknowledged.size).toBeLessThan(ATTEMPTS);
   expect(await outbox.stored()).toEqual(expect.arrayContaining([...outbox.acknowledged]));
 
-  await outbox.flush(await startVictim());
+  await outbox.flush(witness);
   expect(await outbox.stored()).toEqual(outbox.all);
 });
 
