@@ -12,10 +12,10 @@ const TIMEOUT_MS = 30 * 60_000;
 const words = (options: string) => options.split(/\s+/);
 
 // Nine frames in ten are repeats, so whatever runs on every frame is off: look-ahead, deblocking, sub-pixel motion.
-const PICTURE = words(`-vf fps=${FPS} -c:v libx264 -threads 1 -preset ultrafast -qp 25 -g ${FPS * 10}
+const PICTURE = words(`-vf fps=${FPS} -c:v libx264 -threads 1 -preset ultrafast -qp 27 -g ${FPS * 15}
   -x264-params cabac=1:8x8dct=1:partitions=i8x8,i4x4:dct-decimate=0:chroma-qp-offset=-4
   -colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv`);
-const SOUND = words('-c:a aac -aac_coder fast -aac_pns 0 -q:a 0.6');
+const SOUND = words('-c:a aac -aac_coder fast -aac_pns 0 -q:a 0.5');
 
 // IVF is the simplest container that gives each raw frame its time.
 function streamHeader(): Buffer {
