@@ -1,11 +1,15 @@
 // The four tabs.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { enableScreens } from 'react-native-screens';
 import { AccountScreen } from '../screens/AccountScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ProgressScreen } from '../screens/ProgressScreen';
 import { SubjectsScreen } from '../screens/SubjectsScreen';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
+
+// Off by default in browsers, where the keyboard could then reach the tabs that are out of sight.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
