@@ -1,6 +1,8 @@
 // Writes dates, prices, sizes and scores the way the app's language does.
+import { FULL_MARK } from '@pupitre/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { noonOf } from '../utils/noonOf';
 
 const KILO = 1000;
 
@@ -16,7 +18,12 @@ export function useFormat() {
     return {
       date: (time: string) => date(new Date(time), { year: 'numeric' }),
       /** A calendar day, written YYYY-MM-DD, with its weekday. */
-      day: (day: string) => date(new Date(`${day}T12:00:00`), { weekday: 'long' }),
+      day: (day: string) => date(noonOf(day), { weekday: 'long' }),
+      shortDay: (day: string) => date(noonOf(day), { day: '2-digit', month: '2-digit' }),
+      weekdayInitial: (day: string) => noonOf(day).toLocaleDateString(locale, { weekday: 'narrow' }),
+      daysLeft: (count: number) =>
+        count > 0 ? t('plan.in', { count }) : t(count === 0 ? 'plan.theDay' : 'plan.past'),
+      mark: (mark: number) => `${mark.toLocaleString(locale)}/${FULL_MARK}`,
       price: (amount: number, currency: string) =>
         amount.toLocaleString(locale, { style: 'currency', currency }),
       percent: (value: number | null) =>

@@ -32,6 +32,7 @@ const HOME_TAB: Record<string, string> = {
   Quiz: 'Subjects',
   Results: 'Subjects',
   Exercise: 'Subjects',
+  Family: 'Account',
   ReadingComfort: 'Account',
   Storage: 'Account',
   DeleteAccount: 'Account',

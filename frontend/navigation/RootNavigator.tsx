@@ -17,6 +17,7 @@ import { ReadingComfortScreen } from '../screens/ReadingComfortScreen';
 import { ResultsScreen } from '../screens/ResultsScreen';
 import { StorageScreen } from '../screens/StorageScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { DeferredScreen } from './DeferredScreen';
 import { RailLayout } from './RailLayout';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -43,6 +44,15 @@ export function RootNavigator() {
           <Stack.Screen name="Quiz" component={QuizScreen} />
           <Stack.Screen name="Results" component={ResultsScreen} />
           <Stack.Screen name="Exercise" component={ExerciseScreen} />
+          <Stack.Screen name="Search" component={DeferredScreen} />
+          <Stack.Screen name="Review" component={DeferredScreen} />
+          <Stack.Screen name="MockExam" component={DeferredScreen} />
+          <Stack.Screen name="MockPaper" component={DeferredScreen} />
+          <Stack.Screen name="PracticeResults" component={DeferredScreen} />
+          <Stack.Screen name="Plans" component={DeferredScreen} />
+          <Stack.Screen name="Plan" component={DeferredScreen} />
+          <Stack.Screen name="PlanForm" component={DeferredScreen} />
+          <Stack.Screen name="Family" component={DeferredScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="ReadingComfort" component={ReadingComfortScreen} />
           <Stack.Screen name="Storage" component={StorageScreen} />

@@ -23,6 +23,15 @@ export type RootParams = {
   Quiz: { lessonId: string };
   Results: { attemptId: string };
   Exercise: { lessonId: string };
+  Search: { q?: string } | undefined;
+  Review: undefined;
+  MockExam: undefined;
+  MockPaper: undefined;
+  PracticeResults: { runId: string };
+  Plans: undefined;
+  Plan: { planId: string };
+  PlanForm: { planId?: string } | undefined;
+  Family: undefined;
   Paywall: undefined;
   ReadingComfort: undefined;
   Storage: undefined;

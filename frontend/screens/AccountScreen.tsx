@@ -29,6 +29,12 @@ export function AccountScreen() {
           label={t('account.switchProfile')}
           onPress={() => navigation.navigate('ProfilePicker')}
         />
+        <MenuRow
+          icon="pulse-outline"
+          label={t('screens.Family')}
+          caption={t('family.pitch')}
+          onPress={() => navigation.navigate('Family')}
+        />
       </MenuCard>
 
       <SectionTitle title={t('account.subscription')} />

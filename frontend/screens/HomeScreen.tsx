@@ -1,4 +1,4 @@
-// Home: a greeting and one obvious next step, then the exam, what needs work, and the subjects.
+// Home: a greeting and one obvious next step, then the streak, the exam, what needs work today, and the subjects.
 import { examCountdown } from '@pupitre/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +6,14 @@ import { Avatar } from '../components/Avatar';
 import { Awaited } from '../components/Awaited';
 import { CountdownCard } from '../components/home/CountdownCard';
 import { NextStep } from '../components/home/NextStep';
+import { Prepare } from '../components/home/Prepare';
+import { StreakCard } from '../components/home/StreakCard';
 import { SubjectShortcuts } from '../components/home/SubjectShortcuts';
+import { TodaysShare } from '../components/home/TodaysShare';
 import { WorkOnThese } from '../components/home/WorkOnThese';
 import { PageHeader } from '../components/PageHeader';
 import { Screen } from '../components/Screen';
+import { SearchButton } from '../components/search/SearchButton';
 import { Tappable } from '../components/Tappable';
 import { useActiveProfile } from '../hooks/useProfiles';
 import { useProgramme } from '../hooks/useProgramme';
@@ -31,13 +35,16 @@ export function HomeScreen() {
         title={t('home.greeting', { name: profile.name })}
         subtitle={t(`grades.${profile.grade}`)}
         trailing={
-          <Tappable
-            aria-label={t('account.switchProfile')}
-            onPress={() => navigation.navigate('ProfilePicker')}
-            style={styles.avatar}
-          >
-            <Avatar name={profile.name} color={profile.avatarColor} />
-          </Tappable>
+          <>
+            <SearchButton />
+            <Tappable
+              aria-label={t('account.switchProfile')}
+              onPress={() => navigation.navigate('ProfilePicker')}
+              style={styles.avatar}
+            >
+              <Avatar name={profile.name} color={profile.avatarColor} />
+            </Tappable>
+          </>
         }
       />
       <Awaited resource={programme}>
@@ -46,9 +53,12 @@ export function HomeScreen() {
           return (
             <>
               <NextStep lessons={lessons} />
+              <StreakCard today={today} />
               {countdown && <CountdownCard countdown={countdown} lessons={lessons} />}
+              <TodaysShare lessons={lessons} today={today} />
               <WorkOnThese lessons={lessons} />
               <SubjectShortcuts subjects={subjects} />
+              {subjects.length > 0 && <Prepare today={today} />}
             </>
           );
         }}

@@ -8,6 +8,7 @@ import { MenuCard } from '../components/MenuCard';
 import { MenuRow } from '../components/MenuRow';
 import { PageHeader } from '../components/PageHeader';
 import { Screen } from '../components/Screen';
+import { SearchButton } from '../components/search/SearchButton';
 import { SectionTitle } from '../components/SectionTitle';
 import { NoSubjects } from '../components/subjects/NoSubjects';
 import { subjectLook } from '../constants/subjects';
@@ -28,7 +29,11 @@ export function SubjectsScreen() {
     !speciality ? 'common' : profile.specialities.includes(id) ? 'mine' : 'specialities';
   return (
     <Screen>
-      <PageHeader title={t('screens.Subjects')} subtitle={t(`grades.${profile.grade}`)} />
+      <PageHeader
+        title={t('screens.Subjects')}
+        subtitle={t(`grades.${profile.grade}`)}
+        trailing={<SearchButton />}
+      />
       <Awaited resource={programme}>
         {({ subjects }) =>
           subjects.length === 0 ? (

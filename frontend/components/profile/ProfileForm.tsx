@@ -20,8 +20,8 @@ import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Chip, ChipGroup } from '../Chip';
-import { ConfirmDialog } from '../ConfirmDialog';
 import { DetailHeader } from '../DetailHeader';
+import { LeaveDialog } from '../LeaveDialog';
 import { MenuCard } from '../MenuCard';
 import { MenuRow } from '../MenuRow';
 import { Note } from '../Note';
@@ -124,16 +124,7 @@ export function ProfileForm({ family, edited }: { family: Profile[]; edited: Pro
       {edited && deleting && (
         <DeleteProfileDialog profile={edited} onCancel={() => setDeleting(false)} onDeleted={afterDeletion} />
       )}
-      <ConfirmDialog
-        destructive
-        visible={guard.asking}
-        title={t('profileForm.leaveTitle')}
-        message={t('profileForm.leaveMessage')}
-        confirmLabel={t('profileForm.leave')}
-        cancelLabel={t('profileForm.stay')}
-        onConfirm={guard.leave}
-        onCancel={guard.stay}
-      />
+      <LeaveDialog guard={guard} />
     </Screen>
   );
 }
