@@ -48,7 +48,7 @@ const WAYS = {
     },
   },
   keyboard: {
-    press: (target: Locator) => pressByKeyboard(target),
+    press: pressByKeyboard,
     async move(page: Page, tile: Locator, place: number) {
       while ((await stepOrder(page)).indexOf(place) > place) await pressByKeyboard(button(tile, /^Move up/));
     },
@@ -66,8 +66,8 @@ async function solve(page: Page, item, { press, move }) {
       await expect(steps(page).nth(step)).toHaveAttribute('data-testid', `step-${step}`);
     }
   }
-  for (const { accepted } of item.blanks ?? []) {
-    await page.keyboard.press('Tab');
+  for (const [index, { accepted }] of (item.blanks ?? []).entries()) {
+    await press(page.getByRole('textbox').nth(index), 'End');
     await page.keyboard.type(accepted[0]);
   }
   await press(button(page, 'Check'));

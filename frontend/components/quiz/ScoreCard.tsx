@@ -8,7 +8,17 @@ import { ScoreRing } from './ScoreRing';
 
 const GREAT_PCT = 80;
 
-export function ScoreCard({ score, total, passPct }: { score: number; total: number; passPct: number }) {
+interface Props {
+  score: number;
+  total: number;
+  passPct: number;
+  /** An exam's mark, shown in place of the percentage. */
+  mark?: string;
+  /** What comes next, when that is not another try. */
+  advice?: string;
+}
+
+export function ScoreCard({ score, total, passPct, mark, advice }: Props) {
   const { t } = useTranslation();
   const pct = percent(score, total);
   const verdict =
@@ -18,14 +28,15 @@ export function ScoreCard({ score, total, passPct }: { score: number; total: num
       <Card featured>
         <ScoreRing
           pct={pct}
-          caption={t('results.score', { score, total })}
+          figure={mark}
+          caption={mark ? t('mock.mark') : t('results.score', { score, total })}
           tone={verdict === 'weak' ? 'accent' : 'success'}
         />
         <Text centered variant="title" level={2}>
           {t(`results.verdicts.${verdict}.title`)}
         </Text>
         <Text centered color="muted">
-          {t(`results.verdicts.${verdict}.message`)}
+          {advice ?? t(`results.verdicts.${verdict}.message`)}
         </Text>
       </Card>
       <StatRow>

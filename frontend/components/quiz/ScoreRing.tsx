@@ -15,7 +15,15 @@ const RING = { cx: SIDE / 2, cy: SIDE / 2, r: 76, strokeWidth: 14, fill: 'none' 
 const LENGTH = 2 * Math.PI * RING.r;
 const FILLING = { duration: 900, easing: Easing.out(Easing.cubic) };
 
-export function ScoreRing({ pct, caption, tone }: { pct: number; caption: string; tone: Tone }) {
+interface Props {
+  pct: number;
+  /** Shown in place of the percentage. */
+  figure?: string;
+  caption: string;
+  tone: Tone;
+}
+
+export function ScoreRing({ pct, figure, caption, tone }: Props) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const empty = useSharedValue(LENGTH);
@@ -38,7 +46,7 @@ export function ScoreRing({ pct, caption, tone }: { pct: number; caption: string
         </Svg>
       </View>
       <Text variant="figure" maxFontSizeMultiplier={MAX_LABEL_FACTOR}>
-        {t('common.percent', { value: Math.round(pct) })}
+        {figure ?? t('common.percent', { value: Math.round(pct) })}
       </Text>
       <Text variant="row" color="muted" maxFontSizeMultiplier={MAX_LABEL_FACTOR}>
         {caption}

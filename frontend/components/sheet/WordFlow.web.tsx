@@ -3,7 +3,7 @@ import type { CSSProperties, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { IN_FRENCH } from '../../constants/reading';
 import { useAssets } from '../../hooks/useAssets';
-import { isBox, type Word } from '../../utils/words';
+import { isBox } from '../../utils/words';
 import { Text } from '../Text';
 import { needsOwnLine, type WordFlowProps } from './flow';
 import { SideScroll } from './SideScroll';
