@@ -10,6 +10,9 @@ export interface LessonSummary {
   quiz?: { count: number; pctSum: number; bestPct: number; lastAt: string };
   /** The last finished exercise run, summed over its kinds. */
   exercise?: { runId: string; correct: number; total: number; doneAt: string };
+  /** `quiz` and `exercise` as they stood before the last day that changed them. */
+  earlierQuiz?: LessonSummary['quiz'];
+  earlierExercise?: LessonSummary['exercise'];
   /** The last attempt started, finished or not: the next draw avoids its questions. */
   lastDraw?: { startedAt: string; questionIds: string[] };
 }
@@ -46,6 +49,26 @@ function changeLesson(summary: StudySummary, lessonId: string, change: LessonSum
   summary.lessons[lessonId] = { ...summary.lessons[lessonId], ...change };
 }
 
+/** Adds what happened `at` to a score, and to what that score was before its last day. */
+function addToScore<T>(
+  [latest, earlier]: (T | undefined)[],
+  latestAt: string | undefined,
+  at: string,
+  add: (score: T | undefined) => T,
+): [T, T | undefined] {
+  const [day, lastDay] = [localDay(at), localDay(latestAt ?? at)];
+  return [add(latest), day === lastDay ? earlier : day > lastDay ? latest : add(earlier)];
+}
+
+/** A lesson's scores as they stood when `today` began. */
+export function atDawn(lesson: LessonSummary | undefined, today: string): LessonSummary {
+  const { quiz, earlierQuiz, exercise, earlierExercise } = lesson ?? {};
+  return {
+    quiz: quiz && localDay(quiz.lastAt) < today ? quiz : earlierQuiz,
+    exercise: exercise && localDay(exercise.doneAt) < today ? exercise : earlierExercise,
+  };
+}
+
 function addToDay(
   summary: StudySummary,
   time: string,
@@ -62,38 +85,38 @@ function addToDay(
 
 function addAttempt(summary: StudySummary, attempt: QuizAttempt): void {
   const { lessonId, startedAt, questionIds } = attempt;
-  const { lastDraw, quiz } = summary.lessons[lessonId] ?? {};
-  if (isAfter(startedAt, lastDraw?.startedAt))
+  const known = summary.lessons[lessonId] ?? {};
+  if (isAfter(startedAt, known.lastDraw?.startedAt))
     changeLesson(summary, lessonId, { lastDraw: { startedAt, questionIds } });
   if (attempt.state !== 'submitted') return;
 
   const pct = percent(attempt.score, attempt.total);
   const at = attempt.finishedAt ?? attempt.lastActivityAt;
-  const { count, pctSum, bestPct, lastAt } = quiz ?? { count: 0, pctSum: 0, bestPct: 0, lastAt: at };
-  changeLesson(summary, lessonId, {
-    quiz: {
+  const [quiz, earlierQuiz] = addToScore([known.quiz, known.earlierQuiz], known.quiz?.lastAt, at, (score) => {
+    const { count, pctSum, bestPct, lastAt } = score ?? { count: 0, pctSum: 0, bestPct: 0, lastAt: at };
+    return {
       count: count + 1,
       pctSum: pctSum + pct,
       bestPct: Math.max(bestPct, pct),
       lastAt: isAfter(at, lastAt) ? at : lastAt,
-    },
+    };
   });
+  changeLesson(summary, lessonId, { quiz, earlierQuiz });
   addToDay(summary, at, { quizCount: 1, pctSum: pct });
   for (const questionId of attempt.missed) recordMiss(summary.deck, { lessonId, questionId }, at);
 }
 
 function addExerciseResult(summary: StudySummary, result: ProgressPage['exerciseResults'][number]): void {
   const { runId, lessonId, correctItems, totalItems, doneAt } = result;
-  const last = summary.lessons[lessonId]?.exercise;
-  if (last?.runId === runId) {
-    changeLesson(summary, lessonId, {
-      exercise: { ...last, correct: last.correct + correctItems, total: last.total + totalItems },
-    });
-  } else if (!last || !isAfter(last.doneAt, doneAt)) {
-    changeLesson(summary, lessonId, {
-      exercise: { runId, correct: correctItems, total: totalItems, doneAt },
-    });
-  }
+  const known = summary.lessons[lessonId] ?? {};
+  const scores = [known.exercise, known.earlierExercise];
+  const [exercise, earlierExercise] = addToScore(scores, known.exercise?.doneAt, doneAt, (last) => {
+    if (last?.runId === runId)
+      return { ...last, correct: last.correct + correctItems, total: last.total + totalItems };
+    if (last && isAfter(last.doneAt, doneAt)) return last;
+    return { runId, correct: correctItems, total: totalItems, doneAt };
+  });
+  changeLesson(summary, lessonId, { exercise, earlierExercise });
   addToDay(summary, doneAt, {});
 }
 
