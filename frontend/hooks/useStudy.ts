@@ -1,5 +1,5 @@
 // A pupil's history and work under way, unsent work included. The pupil is the active one unless named.
-import type { QuizAttempt, StudySummary } from '@pupitre/core';
+import type { PracticeRun, QuizAttempt, RevisionPlan, StudySummary } from '@pupitre/core';
 import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { outcomeOf } from '../services/api';
@@ -35,6 +35,12 @@ export function useRecentAttempts(lessonId?: string): QuizAttempt[] {
     [attempts, lessonId],
   );
 }
+
+/** The latest reviews and mock exams, newest first. */
+export const useRecentRuns = (): PracticeRun[] => useView().runs;
+
+export const usePlan = (planId: string | undefined): RevisionPlan | undefined =>
+  Object.values(useSummary().plans).find(({ id, deleted }) => id === planId && !deleted);
 
 export function useAttempt(attemptId: string): Resource<QuizAttempt> {
   const { history } = useDevice();

@@ -6,6 +6,7 @@ import { createDownloadStore } from '../stores/downloadStore';
 import { createExerciseStore } from '../stores/exerciseStore';
 import { createHistoryStore } from '../stores/historyStore';
 import { createOutbox } from '../stores/outboxStore';
+import { createPracticeStore } from '../stores/practiceStore';
 import { createProfileStore } from '../stores/profileStore';
 import { createQuizStore } from '../stores/quizStore';
 import { createSettingsStore, type LanguageStore } from '../stores/settingsStore';
@@ -14,6 +15,7 @@ import type { Outcome } from '../types/resource';
 import { createContentReader } from './contentReader';
 import { createFeedback } from './feedback';
 import { createLessonContent, partKey } from './lessonContent';
+import { createPracticeService } from './practiceService';
 import type { Scope } from './scope';
 import { createStudyRecorder } from './studyRecorder';
 import { createSyncEngine } from './syncEngine';
@@ -39,10 +41,13 @@ export function createDeviceData(scope: Scope, languageStore: LanguageStore, lea
   const content = createLessonContent(scope, { cache, reader, catalogues, subscription });
   const downloads = createDownloadStore(scope, cache, content, subscription);
   const study = createStudyRecorder(scope, work, downloads.keepLesson);
+  const practice = createPracticeStore(scope, work, study.savePracticeRun);
+  const practiceQuestions = createPracticeService(scope, cache, content);
 
   function forgetProfile(profileId: string): void {
     void outbox.remove((write) => write.profileId === profileId);
-    for (const store of [history, quizzes, exercises, settings]) void store.forgetProfile(profileId);
+    for (const store of [history, quizzes, exercises, practice, settings])
+      void store.forgetProfile(profileId);
   }
 
   function refreshOthers(): Promise<Outcome<unknown>>[] {
@@ -55,6 +60,11 @@ export function createDeviceData(scope: Scope, languageStore: LanguageStore, lea
     return (
       key.startsWith(CATALOGUE_KEYS) ||
       quizzes.all().some(({ attempt }) => key === partKey('quiz', attempt.lessonId, attempt.poolVersion)) ||
+      practice
+        .all()
+        .some(({ items }) =>
+          items.some((item) => key === partKey('quiz', item.lessonId, item.poolVersion)),
+        ) ||
       exercises.all().some(({ lessonId, setVersion }) => key === partKey('exercises', lessonId, setVersion))
     );
   }
@@ -62,6 +72,7 @@ export function createDeviceData(scope: Scope, languageStore: LanguageStore, lea
   function tidyDrafts(): void {
     quizzes.tidy();
     exercises.tidy();
+    practice.tidy();
   }
   tidyDrafts();
   history.store.subscribe(tidyDrafts);
@@ -83,6 +94,8 @@ export function createDeviceData(scope: Scope, languageStore: LanguageStore, lea
     feedback,
     history,
     outbox,
+    practice,
+    practiceQuestions,
     profiles,
     quizzes,
     settings,

@@ -2,6 +2,7 @@
 import {
   EMPTY_SUMMARY,
   foldHistory,
+  type PracticeRun,
   type ProgressPage,
   type QuizAttempt,
   type StudySummary,
@@ -9,6 +10,7 @@ import {
 import type { NewWrite, Write } from '../types/writes';
 
 const RECENT_ATTEMPTS = 30;
+const RECENT_RUNS_A_KIND = 5;
 // Covers the writes of another tab that this one had not heard of when it read the feed.
 const RECENT_IDS = 50;
 
@@ -20,6 +22,8 @@ export interface ConfirmedHistory {
   loaded: boolean;
   /** The latest submitted attempts. */
   attempts: QuizAttempt[];
+  /** The latest reviews and mock exams. */
+  runs: PracticeRun[];
   /** Attempts and runs that the summary counts, and that an outbox may still hold. */
   countedIds: string[];
 }
@@ -29,11 +33,20 @@ export const NO_HISTORY: ConfirmedHistory = {
   cursor: null,
   loaded: false,
   attempts: [],
+  runs: [],
   countedIds: [],
 };
 
 export const submittedIn = (page: ProgressPage): QuizAttempt[] =>
   page.attempts.filter(({ state }) => state === 'submitted');
+
+/** Newest first. Daily reviews never push a mock exam out. */
+function latestRuns(runs: PracticeRun[]): PracticeRun[] {
+  const kept = { review: 0, mock: 0 };
+  return runs
+    .sort((a, b) => Date.parse(b.finishedAt) - Date.parse(a.finishedAt) || (a.id < b.id ? -1 : 1))
+    .filter(({ kind }) => (kept[kind] += 1) <= RECENT_RUNS_A_KIND);
+}
 
 export function extendHistory(
   held: ConfirmedHistory,
@@ -53,6 +66,7 @@ export function extendHistory(
     cursor: page.syncCursor,
     loaded: held.loaded || page.nextCursor === null,
     attempts: [...base.attempts, ...submitted].slice(-RECENT_ATTEMPTS),
+    runs: latestRuns([...base.runs, ...page.practiceRuns]),
     countedIds: [...ids].filter((id, place) => place >= ids.size - RECENT_IDS || inOutbox.has(id)),
   };
 }
@@ -61,12 +75,14 @@ export interface StudyView {
   summary: StudySummary;
   /** Submitted, newest first. */
   attempts: QuizAttempt[];
+  runs: PracticeRun[];
 }
 
 export function viewHistory(confirmed: ConfirmedHistory, writes: readonly Write[]): StudyView {
   const counted = new Set(confirmed.countedIds);
   const unseen = writes.filter(({ id }) => !counted.has(id));
   const submitted = unseen.flatMap(({ kind, body }) => (kind === 'attempt' ? body : []));
+  const practiceRuns = unseen.flatMap(({ kind, body }) => (kind === 'practiceRun' ? body : []));
   const finishedAt = (attempt: QuizAttempt) => Date.parse(attempt.finishedAt ?? attempt.lastActivityAt);
   return {
     summary: foldHistory(confirmed.summary, {
@@ -75,10 +91,11 @@ export function viewHistory(confirmed: ConfirmedHistory, writes: readonly Write[
       exerciseResults: unseen.flatMap(({ kind, body }) =>
         kind === 'exerciseRun' ? body.results.map((result) => ({ ...result, runId: body.runId })) : [],
       ),
-      practiceRuns: unseen.flatMap(({ kind, body }) => (kind === 'practiceRun' ? body : [])),
+      practiceRuns,
       plans: unseen.flatMap(({ kind, body }) => (kind === 'plan' ? body : [])),
     }),
     attempts: [...confirmed.attempts, ...submitted].reverse().sort((a, b) => finishedAt(b) - finishedAt(a)),
+    runs: latestRuns([...confirmed.runs, ...practiceRuns]),
   };
 }
 
@@ -91,6 +108,13 @@ export function salvageHistory(held: ConfirmedHistory, profileId: string, newId:
       id: body.id,
       profileId,
       lessonId: body.lessonId,
+      body,
+    })),
+    ...held.runs.map((body): NewWrite => ({
+      kind: 'practiceRun',
+      id: body.id,
+      profileId,
+      lessonId: null,
       body,
     })),
     ...Object.entries(lessons).flatMap(([lessonId, { viewing }]): NewWrite[] =>

@@ -6,7 +6,7 @@ import type { Fields, Storage } from './storage';
 export const CONTENT_FOLDER = 'content/';
 
 // What the server cannot give back, and so outlives an expired sign-in.
-const IRREPLACEABLE = ['write', 'quiz', 'exercise', 'receipt', 'comfort'] as const;
+const IRREPLACEABLE = ['write', 'quiz', 'exercise', 'practice', 'receipt', 'comfort'] as const;
 export type Folder =
   (typeof IRREPLACEABLE)[number] | 'account' | 'profiles' | 'active' | 'entitlement' | 'history' | 'cached';
 

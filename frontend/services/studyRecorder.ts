@@ -71,10 +71,11 @@ export function createStudyRecorder(
         videoDone: isVideoDone(positionSec, videoSeconds),
       });
     },
-    savePracticeRun(run: PracticeRun): void {
+    /** Resolves to false when the device could not keep it. */
+    async savePracticeRun(run: PracticeRun): Promise<boolean> {
       const { id, profileId } = run;
-      if (profiles.exists(profileId) && !history.isFinished(profileId, id))
-        void outbox.add({ kind: 'practiceRun', id, profileId, lessonId: null, body: run });
+      if (!profiles.exists(profileId) || history.isFinished(profileId, id)) return true;
+      return outbox.add({ kind: 'practiceRun', id, profileId, lessonId: null, body: run });
     },
     savePlan(plan: RevisionPlan): void {
       const { profileId } = plan;

@@ -23,6 +23,7 @@ export function createHistoryStore(scope: Scope, outbox: Outbox) {
     'summary',
     'cursor',
     'attempts',
+    'runs',
     'countedIds',
   ]);
   const views = new Map<string, { inputs: unknown[]; view: StudyView }>();

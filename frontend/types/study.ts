@@ -1,5 +1,14 @@
 // The programme, and work in progress, as the screens see them.
-import type { Exam, FirstTry, Grade, PlacedLesson, QuizAttempt, QuizDraw, Subject } from '@pupitre/core';
+import type {
+  Exam,
+  FirstTry,
+  Grade,
+  PlacedLesson,
+  PracticeRun,
+  QuizAttempt,
+  QuizDraw,
+  Subject,
+} from '@pupitre/core';
 
 export interface Catalogue {
   grade: Grade;
@@ -15,6 +24,16 @@ export interface QuizDraft {
   choiceOrders: QuizDraw['choiceOrders'];
   /** The question on screen. */
   index: number;
+}
+
+export type PracticeItem = Omit<PracticeRun['items'][number], 'right'> & { choiceOrder?: number[] };
+
+export interface PracticeDraft extends Pick<PracticeRun, 'id' | 'profileId' | 'kind' | 'startedAt'> {
+  items: PracticeItem[];
+  /** The question on screen. */
+  index: number;
+  /** When a mock exam ends, whether or not the app is open. */
+  deadline: number | null;
 }
 
 export interface ExerciseDraft {

@@ -1,0 +1,77 @@
+// Sets a mock exam up: its chapters and its length, over the pupil's latest marks.
+import { MOCK_EXAM_SIZE, mockSeconds, type Subject } from '@pupitre/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBusy } from '../../hooks/useBusy';
+import { useDevice } from '../../hooks/useDevice';
+import { wholeMinutes } from '../../utils/duration';
+import { Button } from '../Button';
+import { DetailHeader } from '../DetailHeader';
+import { MenuCard } from '../MenuCard';
+import { MenuRow } from '../MenuRow';
+import { Note } from '../Note';
+import { Screen } from '../Screen';
+import { SwitchRow } from '../SwitchRow';
+import { ChapterPicker } from './ChapterPicker';
+import { PastMocks } from './PastMocks';
+
+export function MockSetup({ profileId, subjects }: { profileId: string; subjects: Subject[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { practice, practiceQuestions } = useDevice();
+  const [chosen, setChosen] = useState<string[]>([]);
+  const [extraTime, setExtraTime] = useState(false);
+  const [problem, setProblem] = useState<'picker.missing' | 'mock.offline' | 'failures.other' | null>(null);
+  const [drawing, during] = useBusy();
+
+  const chapters = subjects.flatMap((subject) => subject.chapters).filter(({ id }) => chosen.includes(id));
+  const available = chapters
+    .flatMap(({ lessons }) => lessons)
+    .reduce((sum, { preview }) => sum + preview.questionCount, 0);
+  const count = Math.min(MOCK_EXAM_SIZE, available || MOCK_EXAM_SIZE);
+  const minutes = wholeMinutes(mockSeconds(count, extraTime));
+
+  const choose = (ids: string[]) => {
+    setProblem(null);
+    setChosen(ids);
+  };
+  const start = async () => {
+    if (chapters.length === 0) return setProblem('picker.missing');
+    const { status, data } = await during(practiceQuestions.drawMock(chapters));
+    if (!data) return setProblem(status === 'offline' ? 'mock.offline' : 'failures.other');
+    // No clock starts for a pupil who left while the questions were coming.
+    if (!navigation.isFocused()) return;
+    practice.start('mock', profileId, data, mockSeconds(data.length, extraTime));
+    navigation.navigate('MockPaper');
+  };
+
+  return (
+    <Screen
+      header={<DetailHeader title={t('screens.MockExam')} />}
+      footer={
+        <>
+          {problem && <Note tone="danger" message={t(problem)} />}
+          <Button label={t('mock.start')} loading={drawing} onPress={start} />
+        </>
+      }
+    >
+      <MenuCard>
+        <MenuRow
+          icon="timer-outline"
+          label={`${t('quiz.size', { count })} · ${t('lesson.minutes', { count: minutes })}`}
+          caption={t('mock.rules')}
+        />
+        <SwitchRow
+          icon="hourglass-outline"
+          label={t('mock.extraTime')}
+          caption={t('mock.extraTimeHint')}
+          value={extraTime}
+          onChange={setExtraTime}
+        />
+      </MenuCard>
+      <ChapterPicker subjects={subjects} chosen={chosen} onChange={choose} />
+      <PastMocks />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+// The marks of the latest mock exams, each leading to its results.
+import { FULL_MARK, markOutOf20 } from '@pupitre/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecentRuns } from '../../hooks/useStudy';
+import { Badge } from '../Badge';
+import { MenuCard } from '../MenuCard';
+import { MenuRow } from '../MenuRow';
+import { SectionTitle } from '../SectionTitle';
+
+export function PastMocks() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const mocks = useRecentRuns().filter(({ kind }) => kind === 'mock');
+  if (mocks.length === 0) return null;
+  return (
+    <>
+      <SectionTitle title={t('mock.past')} />
+      <MenuCard testID="past-mocks">
+        {mocks.map((run) => {
+          const mark = markOutOf20(run);
+          return (
+            <MenuRow
+              key={run.id}
+              icon="document-text-outline"
+              label={format.date(run.finishedAt)}
+              trailing={
+                <Badge tone={mark < FULL_MARK / 2 ? 'accent' : 'success'} label={format.mark(mark)} />
+              }
+              onPress={() => navigation.navigate('PracticeResults', { runId: run.id })}
+            />
+          );
+        })}
+      </MenuCard>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+// Makes a revision plan, or changes one.
+import { useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { UnreadyScreen } from '../components/lesson/Unready';
+import { PlanForm } from '../components/plan/PlanForm';
+import { PlanGone } from '../components/plan/PlanGone';
+import { useActiveProfile } from '../hooks/useProfiles';
+import { useProgramme } from '../hooks/useProgramme';
+import { usePlan } from '../hooks/useStudy';
+import type { ScreenProps } from '../navigation/routes';
+import { quizzedSubjects } from '../utils/quizzedSubjects';
+
+export function PlanFormScreen() {
+  const { t } = useTranslation();
+  const planId = useRoute<ScreenProps<'PlanForm'>['route']>().params?.planId;
+  const edited = usePlan(planId);
+  const profile = useActiveProfile();
+  const programme = useProgramme();
+  if (planId && !edited) return <PlanGone />;
+  if (!profile || !programme.data)
+    return <UnreadyScreen title={t('screens.PlanForm')} resource={programme} />;
+  const { subjects, exams } = programme.data;
+  return (
+    <PlanForm
+      key={planId}
+      profile={profile}
+      subjects={quizzedSubjects(subjects)}
+      exams={exams}
+      edited={edited}
+    />
+  );
+}

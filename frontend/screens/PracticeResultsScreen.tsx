@@ -1,0 +1,67 @@
+// The score of a review or the mark of a mock exam, and its corrections for premium pupils.
+import { markOutOf20, QUIZ_PASS_PCT, runScore, type PracticeRun } from '@pupitre/core';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { DetailHeader } from '../components/DetailHeader';
+import { LessonsToRevisit } from '../components/practice/LessonsToRevisit';
+import { CorrectionList } from '../components/quiz/Corrections';
+import { ScoreCard } from '../components/quiz/ScoreCard';
+import { Screen } from '../components/Screen';
+import { EmptyState, LoadingState } from '../components/StateView';
+import { useOnline } from '../hooks/useConnection';
+import { useFormat } from '../hooks/useFormat';
+import { useRunQuestions } from '../hooks/usePractice';
+import { useHistoryLoaded, useRecentRuns } from '../hooks/useStudy';
+import type { ScreenProps } from '../navigation/routes';
+
+function RunResults({ run }: { run: PracticeRun }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const questions = useRunQuestions(run.items);
+  const mock = run.kind === 'mock';
+  const score = runScore(run);
+  const total = run.items.length;
+  return (
+    <>
+      <ScoreCard
+        score={score}
+        total={total}
+        passPct={QUIZ_PASS_PCT}
+        mark={mock ? format.mark(markOutOf20(run)) : undefined}
+        advice={score < total ? t('review.comingBack', { count: total - score }) : undefined}
+      />
+      {mock && <LessonsToRevisit run={run} />}
+      <CorrectionList questions={questions} />
+    </>
+  );
+}
+
+export function PracticeResultsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { runId } = useRoute<ScreenProps<'PracticeResults'>['route']>().params;
+  const run = useRecentRuns().find(({ id }) => id === runId);
+  const historyLoaded = useHistoryLoaded();
+  const online = useOnline();
+  const goHome = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+  return (
+    <Screen
+      header={
+        <DetailHeader
+          title={t('screens.PracticeResults')}
+          subtitle={run && t(run.kind === 'mock' ? 'screens.MockExam' : 'screens.Review')}
+        />
+      }
+      footer={<Button label={t('notFound.home')} onPress={goHome} />}
+    >
+      {run ? (
+        <RunResults key={run.id} run={run} />
+      ) : online && !historyLoaded ? (
+        <LoadingState />
+      ) : (
+        <EmptyState icon="document-outline" title={t('review.gone')} message={t('review.goneHint')} />
+      )}
+    </Screen>
+  );
+}

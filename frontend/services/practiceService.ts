@@ -1,0 +1,94 @@
+// Finds the questions of reviews and mock exams, which come from many lessons' pools.
+import {
+  DAY_MS,
+  drawEvenly,
+  drawMock,
+  dueQuestions,
+  REVIEWS_A_DAY,
+  reviewsLeft,
+  type Chapter,
+  type Pool,
+  type StudySummary,
+} from '@pupitre/core';
+import type { CacheStore } from '../stores/cacheStore';
+import type { AskedQuestion, DrawnQuestion } from '../types/question';
+import type { Loaded } from '../types/resource';
+import type { PracticeItem } from '../types/study';
+import { ready } from './contentReader';
+import { partKey, type LessonContent } from './lessonContent';
+import type { Scope } from './scope';
+
+const LOOK_AHEAD_MS = 7 * DAY_MS;
+const QUESTIONS_AHEAD = 3 * REVIEWS_A_DAY;
+
+const questionsOf = (pool: Pool): DrawnQuestion[] => pool.questions.map((question) => ({ question, pool }));
+
+export const joinItems = (items: readonly PracticeItem[], pools: readonly Pool[]): AskedQuestion[] =>
+  items.flatMap(({ lessonId, questionId, answer, choiceOrder }) => {
+    const pool = pools.find(({ id }) => id === lessonId);
+    const question = pool?.questions.find(({ id }) => id === questionId);
+    return pool && question ? { question, pool, answer, choiceOrder } : [];
+  });
+
+export function createPracticeService(scope: Scope, cache: CacheStore, content: LessonContent) {
+  // Remembered, so that the server is asked for each only once.
+  const withdrawn = new Set<string>();
+  const isOnDevice = (lessonId: string) => cache.keysUnder(partKey('quiz', lessonId, '')).length > 0;
+  const isInReach = (lessonId: string) => scope.connection.getState().online || isOnDevice(lessonId);
+
+  async function latestPool(lessonId: string): Promise<Loaded<Pool>> {
+    if (withdrawn.has(lessonId)) return { status: 'missing' };
+    if (!isInReach(lessonId)) return { status: 'offline' };
+    const loaded = await content.pool(lessonId);
+    if (loaded.status === 'missing') withdrawn.add(lessonId);
+    return loaded;
+  }
+
+  return {
+    /** What is left of today's review. Only questions that can really be asked are counted. */
+    async dueToday(summary: StudySummary, now: number): Promise<Loaded<DrawnQuestion[]>> {
+      const left = reviewsLeft(summary, now);
+      const pools = new Map<string, Loaded<Pool>>();
+      const due: DrawnQuestion[] = [];
+      for (const { lessonId, questionId } of dueQuestions(summary.deck, now)) {
+        if (due.length === left) break;
+        const pool = pools.get(lessonId) ?? (await latestPool(lessonId));
+        pools.set(lessonId, pool);
+        if (pool.data)
+          due.push(...questionsOf(pool.data).filter(({ question }) => question.id === questionId));
+      }
+      const unreached = [...pools.values()].some(
+        ({ status }) => status === 'offline' || status === 'timeout',
+      );
+      return due.length === 0 && unreached ? { status: 'offline' } : ready(due);
+    },
+    /** Brings the pools of the coming reviews onto the device. */
+    async fetchAhead({ deck }: StudySummary, now: number): Promise<void> {
+      for (const { lessonId } of dueQuestions(deck, now + LOOK_AHEAD_MS).slice(0, QUESTIONS_AHEAD))
+        if (!isOnDevice(lessonId)) await latestPool(lessonId);
+    },
+    /** Offline it draws from the lessons on the device, provided that every chapter has one. */
+    async drawMock(chapters: readonly Chapter[]): Promise<Loaded<DrawnQuestion[]>> {
+      const inReach = chapters.map(({ lessons }) => lessons.filter(({ id }) => isInReach(id)));
+      if (inReach.some((lessons) => lessons.length === 0)) return { status: 'offline' };
+      const picked = drawEvenly(inReach, scope.random);
+      const pools = await Promise.all(picked.map(({ id }) => latestPool(id)));
+      for (const { status } of pools) if (status !== 'ready') return { status };
+      const byChapter = chapters.map(({ lessons }) =>
+        pools.flatMap(({ data }) =>
+          data && lessons.some(({ id }) => id === data.id) ? [questionsOf(data)] : [],
+        ),
+      );
+      return ready(drawMock(byChapter, scope.random));
+    },
+    /** The pools that a run was drawn from, as the pupil saw them. */
+    async poolsOf(items: readonly PracticeItem[]): Promise<Loaded<Pool[]>> {
+      const versions = new Map(items.map(({ lessonId, poolVersion }) => [lessonId, poolVersion]));
+      const pools = await Promise.all(
+        [...versions].map(([lessonId, version]) => content.pool(lessonId, version)),
+      );
+      for (const { status } of pools) if (status !== 'ready') return { status };
+      return ready(pools.flatMap(({ data }) => data ?? []));
+    },
+  };
+}
