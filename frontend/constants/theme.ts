@@ -35,7 +35,7 @@ function typeStyle(variant: TextVariant, options: ThemeOptions): TypeStyle {
   const step: TypeStep = TYPE_SCALE[variant];
   const { dyslexicFont, windowScale } = options;
   const chosen = TEXT_SIZE_FACTOR[options.textSize];
-  const factor = windowScale * (step.tight ? Math.min(chosen, MAX_LABEL_FACTOR) : chosen);
+  const factor = windowScale * (step.tight ? Math.min(chosen, dyslexicFont ? 1 : MAX_LABEL_FACTOR) : chosen);
   const fontSize = Math.round(step.size * factor * (dyslexicFont ? DYSLEXIC_FIT.size : 1));
   const spaced = options.wideSpacing && !step.tight;
   const trackingEm = (dyslexicFont ? DYSLEXIC_FIT.trackingEm : 0) + (spaced ? WIDE_SPACING.trackingEm : 0);
