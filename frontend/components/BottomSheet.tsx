@@ -1,11 +1,12 @@
 // A sheet of actions that rises from the foot of a phone, and floats in the middle of a wide window.
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
+import { Modal } from './Modal';
 import { Text } from './Text';
 
 interface Props {
@@ -23,13 +24,7 @@ export function BottomSheet({ visible, title, onClose, padded, children }: Props
   const styles = useStyles(useSafeAreaInsets().bottom);
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
       <View style={styles.backdrop} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <Appear from={size.row} style={styles.sheet}>
@@ -41,7 +36,11 @@ export function BottomSheet({ visible, title, onClose, padded, children }: Props
               </Text>
               <IconButton icon="close" variant="tinted" label={t('common.close')} onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded && styles.padded}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={padded && styles.padded}
+            >
               {children}
             </ScrollView>
           </View>

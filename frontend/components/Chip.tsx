@@ -1,6 +1,7 @@
 // A short option that turns blue when chosen, and the labelled group that holds several.
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { makeStyles } from '../hooks/useTheme';
 import { haptics } from '../utils/haptics';
 import { Icon } from './Icon';
@@ -47,6 +48,7 @@ interface GroupProps {
 
 export function ChipGroup({ label, hint, error, role = 'radiogroup', children }: GroupProps) {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.group}>
       <Text variant="row">{label}</Text>

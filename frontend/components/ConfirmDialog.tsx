@@ -1,9 +1,11 @@
 // A question that must be answered before something is lost. The modal around Paper's dialog holds the focus.
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { makeStyles } from '../hooks/useTheme';
 import { Button } from './Button';
+import { Modal } from './Modal';
 import { Text } from './Text';
 
 interface Props {
@@ -34,17 +36,16 @@ export function ConfirmDialog({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(error);
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
+    <Modal transparent aria-label={title} onRequestClose={onCancel}>
       <Dialog visible dismissable={false} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           <Text variant="title" level={2}>
             {title}
           </Text>

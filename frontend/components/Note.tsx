@@ -2,6 +2,7 @@
 import { View } from 'react-native';
 import type { Tone } from '../constants/colors';
 import type { IconName } from '../constants/icons';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { makeStyles } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ interface Props {
 export function Note({ message, tone = 'primary', icon }: Props) {
   const styles = useStyles(tone);
   const alarming = tone === 'danger';
+  useAnnouncement(alarming ? message : undefined);
   return (
     <View role={alarming ? 'alert' : undefined} style={styles.note}>
       <Icon name={icon ?? (alarming ? 'alert-circle-outline' : 'information-circle-outline')} color={tone} />

@@ -2,6 +2,7 @@
 import type { Ref } from 'react';
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 import { Text } from './Text';
 
@@ -19,6 +20,7 @@ export function TextField({ label, counter, hint, error, suffix, style, onFocus,
   const { colors, dark } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.line}>

@@ -13,7 +13,12 @@ export function SignOutRow() {
   const email = useAccount()?.email;
   const [busy, during] = useBusy();
   const [unsent, setUnsent] = useState(0);
-  const signOut = async (discard: boolean) => setUnsent((await during(account.signOut({ discard }))).unsent);
+  const signOut = async (discard: boolean) => {
+    // The dialog closes first: iOS can leave a modal on screen when it unmounts together with a nested one.
+    setUnsent(0);
+    const result = await during(account.signOut({ discard }));
+    setUnsent(result.unsent);
+  };
 
   return (
     <>
@@ -32,7 +37,6 @@ export function SignOutRow() {
         message={t('account.unsent', { count: unsent })}
         confirmLabel={t('account.signOutAnyway')}
         cancelLabel={t('account.staySignedIn')}
-        busy={busy}
         onConfirm={() => signOut(true)}
         onCancel={() => setUnsent(0)}
       />

@@ -2,15 +2,18 @@
 import type { Figure } from '@pupitre/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView, ScrollView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
+import { Modal } from '../Modal';
 import { Text } from '../Text';
 import { FigureDrawing } from './FigureDrawing';
 
 const ZOOM = { least: 1, step: 0.5, most: 3 };
+/** Android rasterises an SVG into one bitmap of 4 bytes a pixel, and crashes when drawing one over 100 MB. */
+const MAX_BITMAP_PIXELS = Platform.select({ android: 16_000_000, default: Infinity });
 
 export function FigureViewer({ figure, onClose }: { figure: Figure; onClose: () => void }) {
   const { t } = useTranslation();
@@ -21,23 +24,19 @@ export function FigureViewer({ figure, onClose }: { figure: Figure; onClose: () 
     window.width - space.lg,
     ((window.height - 2 * size.row) * figure.width) / figure.height,
   );
+  const fittedPixels = ((fitted * window.scale) ** 2 * figure.height) / figure.width;
+  const maxZoom = Math.min(ZOOM.most, Math.sqrt(MAX_BITMAP_PIXELS / fittedPixels));
   // On a phone the whole figure is hardly larger than it was in the sheet.
   const [zoom, setZoom] = useState(fitted < size.narrowColumn ? ZOOM.least + ZOOM.step : ZOOM.least);
   const zoomBy = (change: (zoom: number) => number) =>
-    setZoom((now) => Math.min(ZOOM.most, Math.max(ZOOM.least, change(now))));
+    setZoom((now) => Math.min(maxZoom, Math.max(ZOOM.least, change(now))));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) => zoomBy((now) => now * scaleChange));
   const zoomed = { width: fitted * zoom };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={figure.alt}
-      onRequestClose={onClose}
-    >
+    <Modal aria-label={figure.alt} onRequestClose={onClose}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <SafeAreaView style={styles.page}>

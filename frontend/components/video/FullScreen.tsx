@@ -2,9 +2,10 @@
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { Modal, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Modal } from '../Modal';
 
 export interface FullScreenProps {
   active: boolean;
@@ -24,12 +25,7 @@ export function FullScreen({ active, onExit, style, children }: FullScreenProps)
 
   if (!active) return children;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['landscape', 'portrait']}
-      onRequestClose={onExit}
-    >
+    <Modal onRequestClose={onExit}>
       <StatusBar hidden />
       <GestureHandlerRootView>
         <SafeAreaProvider>
