@@ -59,6 +59,14 @@ describe('the playhead', () => {
     expect(renewed.play).not.toHaveBeenCalled();
   });
 
+  it('keeps a paused player paused when the speed changes', () => {
+    const { head, player } = watching();
+    head.setPlaying(false);
+    player.pause.mockClear();
+    head.setSpeed(1.5);
+    expect(player.pause).toHaveBeenCalledOnce();
+  });
+
   it('plays a finished video again from its start', () => {
     const { head, player, playTo } = watching();
     playTo(299.6);

@@ -40,7 +40,10 @@ export class Playhead {
 
   setSpeed(speed: number): void {
     this.speed = speed;
-    if (this.player) this.player.playbackRate = speed;
+    if (!this.player) return;
+    this.player.playbackRate = speed;
+    // On iOS, setting `playbackRate` also starts a paused player.
+    if (!this.wantsToPlay) this.player.pause();
   }
 
   seek(position: number): void {

@@ -48,6 +48,7 @@ export function Player({ onJump, ...options }: PlaybackOptions & { onJump: () =>
               player={playback.player}
               nativeControls={false}
               playsInline
+              allowsVideoFrameAnalysis={false}
               contentFit="contain"
               surfaceType="textureView"
               style={styles.video}

@@ -10,6 +10,8 @@ import { clockTime } from '../../utils/duration';
 import { Text } from '../Text';
 
 export const SKIP_SECONDS = 10;
+/** In points. */
+const DRAG_THRESHOLD = 6;
 const ARROWS: Record<string, number> = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -40,6 +42,8 @@ export function SeekBar({ position, seconds, onSeek }: Props) {
     .onEnd(({ x }) => onSeek(timeAt(x)));
   const drag = Gesture.Pan()
     .runOnJS(true)
+    // Only a horizontal drag seeks, so that a vertical one scrolls the page.
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(({ x }) => setHeld(timeAt(x)))
     .onEnd(({ x }, released) => released && onSeek(timeAt(x)))
     .onFinalize(() => setHeld(null));
