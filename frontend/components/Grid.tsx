@@ -20,5 +20,6 @@ export function Grid({ columns, children }: { columns: number; children: ReactNo
 
 const useStyles = makeStyles(({ space }, columns: number) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.between / 2 },
-  cell: { width: `${100 / columns}%`, padding: space.between / 2 },
+  // Rounded down: in Yoga's 32-bit floats, three thirds can exceed the row and wrap.
+  cell: { width: `${Math.floor(10_000 / columns) / 100}%`, padding: space.between / 2 },
 }));

@@ -3,7 +3,7 @@ import { isLoaded, loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useEffect, useMemo, useState, type ComponentProps, type ReactNode } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DYSLEXIC_FONTS } from '../constants/fonts';
@@ -15,6 +15,9 @@ import { DYSLEXIC } from '../constants/typography';
 import { usePageSettings } from '../hooks/usePageSettings';
 import { useComfort } from '../hooks/useSettings';
 import { ThemeContext } from '../hooks/useTheme';
+
+/** A large phone in landscape is too low for the side rail. A browser's height changes with its keyboard. */
+const MIN_RAIL_HEIGHT = Platform.select({ web: 0, default: 500 });
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, color, size }) => <Ionicons aria-hidden name={name as IconName} color={color} size={size} />,
@@ -36,17 +39,18 @@ function useDyslexicFont(wanted: boolean): boolean {
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const comfort = useComfort();
   const { textSize, wideSpacing } = comfort;
-  const { width } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const system = useColorScheme();
   const reducedMotion = useReducedMotion();
   const dyslexicFont = useDyslexicFont(comfort.dyslexicFont);
   const dark = (comfort.theme === 'system' ? system : comfort.theme) === 'dark';
-  const wide = width >= WIDE_WINDOW;
+  const wide = width >= WIDE_WINDOW && height >= MIN_RAIL_HEIGHT;
   const windowScale = Math.min(SCALE.max, Math.max(SCALE.min, width / SCALE.referenceWidth));
 
   const theme = useMemo(
-    () => buildTheme({ dark, wide, windowScale, textSize, wideSpacing, dyslexicFont, reducedMotion }),
-    [dark, wide, windowScale, textSize, wideSpacing, dyslexicFont, reducedMotion],
+    () =>
+      buildTheme({ dark, wide, windowScale, fontScale, textSize, wideSpacing, dyslexicFont, reducedMotion }),
+    [dark, wide, windowScale, fontScale, textSize, wideSpacing, dyslexicFont, reducedMotion],
   );
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
 

@@ -18,6 +18,8 @@ export interface ThemeOptions {
   /** The window has room for the side rail. */
   wide: boolean;
   windowScale: number;
+  /** The system's text size. Text follows it by itself; formulas and measured widths must apply it. */
+  fontScale: number;
   textSize: keyof typeof TEXT_SIZE_FACTOR;
   wideSpacing: boolean;
   dyslexicFont: boolean;
@@ -55,8 +57,13 @@ export function buildTheme(options: ThemeOptions) {
     dark: options.dark,
     wide: options.wide,
     reducedMotion: options.reducedMotion,
+    fontScale: options.fontScale,
     /** Words take more room than usual: grids should drop a column. */
-    roomyText: options.textSize !== 'normal' || options.wideSpacing || options.dyslexicFont,
+    roomyText:
+      options.textSize !== 'normal' ||
+      options.wideSpacing ||
+      options.dyslexicFont ||
+      options.fontScale > MAX_LABEL_FACTOR,
     colors,
     tones: options.dark ? DARK_TONES : LIGHT_TONES,
     fonts: options.dyslexicFont ? DYSLEXIC : INTER,

@@ -8,6 +8,7 @@ export const ThemeContext = createContext<Theme>(
     dark: false,
     wide: false,
     windowScale: 1,
+    fontScale: 1,
     textSize: 'normal',
     wideSpacing: false,
     dyslexicFont: false,

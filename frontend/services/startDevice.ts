@@ -60,7 +60,10 @@ export async function startDevice({ api, billing }: AppParts): Promise<Device> {
   const listeners = [
     addNetworkStateListener(applyNetwork),
     AppState.addEventListener('change', (state) => {
-      if (state === 'active') void device.store.getState().wake();
+      if (state !== 'active') return;
+      // Android keeps the app running when the system language changes.
+      applyLanguage();
+      void device.store.getState().wake();
     }),
     watchOtherTabs((key) => void device.changedElsewhere(key)),
   ];

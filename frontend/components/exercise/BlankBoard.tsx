@@ -2,7 +2,7 @@
 import { MAX_ANSWER_LENGTH, readNumber, type ExerciseItem } from '@pupitre/core';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { Card } from '../Card';
 import { RichText } from '../sheet/RichText';
@@ -23,7 +23,7 @@ interface Props {
 
 export function BlankBoard({ item: { text, blanks }, typed, marks, onChange, onSubmit }: Props) {
   const { t } = useTranslation();
-  const { dark, space } = useTheme();
+  const { dark, fontScale, space } = useTheme();
   const styles = useStyles();
   const tiles = useTileStyles();
   const inputs = useRef<(TextInput | null)[]>([]);
@@ -37,7 +37,7 @@ export function BlankBoard({ item: { text, blanks }, typed, marks, onChange, onS
       EMPTY_WIDTH[readNumber(blanks[index]?.accepted[0] ?? '') ? 'number' : 'word'],
     );
     const size = {
-      width: letters * LETTER_EM * styles.input.fontSize * PixelRatio.getFontScale() + space.xxl,
+      width: letters * LETTER_EM * styles.input.fontSize * fontScale + space.xxl,
     };
     return (
       <View style={styles.blank}>

@@ -1,5 +1,5 @@
 // A formula on a line of its own: centred, shrunk a little if it must, and then scrolling.
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import { EM, IN_FRENCH, SMALLEST_FORMULA } from '../../constants/reading';
 import { useAssets } from '../../hooks/useAssets';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
@@ -7,9 +7,9 @@ import { Formula } from './Formula';
 import { SideScroll } from './SideScroll';
 
 export function DisplayFormula({ tex }: { tex: string }) {
-  const { colors, type } = useTheme();
+  const { colors, fontScale, type } = useTheme();
   const styles = useStyles();
-  const em = type.reading.fontSize * EM.displayFormula * PixelRatio.getFontScale();
+  const em = type.reading.fontSize * EM.displayFormula * fontScale;
   const smallest = { width: (SMALLEST_FORMULA * em * (useAssets().formulas[tex]?.viewBox[2] ?? 0)) / 1000 };
   return (
     <SideScroll contentStyle={[styles.content, smallest]}>

@@ -37,12 +37,12 @@ export function ListBlock({ items, start, ticked }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ tones, radius, space, type }) => ({
+const useStyles = makeStyles(({ tones, fontScale, radius, space, type }) => ({
   list: { gap: space.sm },
   item: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   mark: {
     minWidth: space.lg,
-    minHeight: type.reading.lineHeight,
+    minHeight: type.reading.lineHeight * fontScale,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,7 +1,7 @@
 // Lesson text with its bold, italics, code, formulas and blanks.
 import { parseRichText, type Span } from '@pupitre/core';
 import { Fragment, memo, type ReactNode } from 'react';
-import { Text as NativeText, PixelRatio, StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { EM, IN_FRENCH, MONOSPACE } from '../../constants/reading';
 import { inkColor } from '../../constants/theme';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
@@ -27,7 +27,7 @@ export const RichText = memo(function RichText({
   const styles = useStyles(fontSize);
   const spans = parseRichText(text);
   const look = { variant, color, ...rest };
-  const formulaEm = fontSize * EM.inlineFormula * PixelRatio.getFontScale();
+  const formulaEm = fontSize * EM.inlineFormula * theme.fontScale;
 
   const draw = (span: Span, key: number): ReactNode => {
     if (span.kind === 'blank') return <Fragment key={key}>{renderBlank?.(span.index)}</Fragment>;

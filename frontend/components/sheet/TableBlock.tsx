@@ -1,6 +1,6 @@
 // A table card: tinted header and hairline rows. It fills the column, and scrolls when its words need more.
 import { useMemo } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import { useAssets } from '../../hooks/useAssets';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { tableColumns } from '../../utils/tableColumns';
@@ -11,12 +11,12 @@ import { SideScroll } from './SideScroll';
 const CENTRED_EM = 4.5;
 
 export function TableBlock({ rows }: { rows: string[][] }) {
-  const { space, wide } = useTheme();
+  const { fontScale, space, wide } = useTheme();
   // Fractions are set in small digits, which a phone's smaller table text would make unreadable.
   const styles = useStyles(wide || rows.flat().some((cell) => cell.includes('\\frac')));
   const assets = useAssets();
   const columns = useMemo(() => tableColumns(rows, assets), [rows, assets]);
-  const em = styles.text.fontSize * PixelRatio.getFontScale();
+  const em = styles.text.fontSize * fontScale;
   const sizes = columns.map(({ least, ideal }) => ({
     width: Math.ceil(least * em) + space.md,
     flexGrow: 1 + Math.max(0, ideal - least),
