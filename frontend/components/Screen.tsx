@@ -57,6 +57,8 @@ export function Screen({
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           scrollEnabled={scrollEnabled}
           keyboardShouldPersistTaps="handled"
+          // The iOS number pads have no key that closes them.
+          keyboardDismissMode="interactive"
           style={styles.scroll}
           contentContainerStyle={[
             styles.column,

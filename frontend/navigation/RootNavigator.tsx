@@ -24,6 +24,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
+/** From iOS 26 a swipe anywhere goes back, which conflicts with the seek bar, wide tables and dragged tiles. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const { reducedMotion } = useTheme();
   const signedIn = useSignedIn();
@@ -40,10 +43,10 @@ export function RootNavigator() {
         <Stack.Group navigationKey={profile.id}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ChapterList" component={ChapterListScreen} />
-          <Stack.Screen name="Lesson" component={LessonScreen} />
+          <Stack.Screen name="Lesson" component={LessonScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="Quiz" component={QuizScreen} />
           <Stack.Screen name="Results" component={ResultsScreen} />
-          <Stack.Screen name="Exercise" component={ExerciseScreen} />
+          <Stack.Screen name="Exercise" component={ExerciseScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="Search" component={DeferredScreen} />
           <Stack.Screen name="Review" component={DeferredScreen} />
           <Stack.Screen name="MockExam" component={DeferredScreen} />

@@ -46,7 +46,7 @@ const useStyles = makeStyles(({ colors, radius, shadow, size, space }, homeBar: 
     position: 'absolute',
     left: space.xl,
     right: space.xl,
-    bottom: Math.max(homeBar, space.xl),
+    bottom: Math.max(homeBar + space.xs, space.xl),
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

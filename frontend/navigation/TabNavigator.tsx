@@ -1,5 +1,6 @@
 // The four tabs.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { AccountScreen } from '../screens/AccountScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -13,10 +14,13 @@ enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** A browser's Back retraces every tab visited. Android's returns to Home, then leaves the app. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+
 export function TabNavigator() {
   return (
     <Tabs.Navigator
-      backBehavior="fullHistory"
+      backBehavior={BACK_BEHAVIOR}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >

@@ -8,6 +8,8 @@ const WAY_IN = ['Welcome', 'ProfilePicker', 'ProfileForm', 'NotFound'];
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: [ROOT_URL],
+  // The default drops the launch URL after a 150 ms timeout, which a slow phone exceeds on a cold start.
+  getInitialURL: getLinkingURL,
   // The return from the sign-in page belongs to expo-auth-session.
   filter: (url) => !/[?&]state=/.test(url),
   config: {
