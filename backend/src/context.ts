@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Settings } from './config/settings';
 import type { Database } from './db/database';
 import type { Library } from './library/library';
+import type { BearerLoader } from './repositories/tokenRepository';
 import type { Mailer } from './services/mailer';
 import type { ReceiptVerifier } from './services/receiptVerifier';
 import type { VideoSource } from './services/videoSource';
@@ -22,4 +23,4 @@ export interface ServerParts {
   log?: Logger;
 }
 
-export type Context = Required<ServerParts> & Database & { library: Library };
+export type Context = Required<ServerParts> & Database & { library: Library; bearerLoader: BearerLoader };

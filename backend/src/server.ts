@@ -12,6 +12,7 @@ import type { App } from './http/app';
 import { guardRoutes } from './http/guardRoutes';
 import { startWorker } from './jobs/worker';
 import { createLibrary } from './library/library';
+import { createBearerLoader } from './repositories/tokenRepository';
 
 const BODY_LIMIT_BYTES = 128 * 1024;
 
@@ -23,7 +24,8 @@ export interface Server {
 export async function openContext(parts: ServerParts): Promise<Context> {
   const log = parts.log ?? createLogger(parts.settings.logLevel);
   const database = await openDatabase(parts.settings);
-  return { ...parts, ...database, log, library: createLibrary(database.db, parts.settings.databaseUrl) };
+  const library = createLibrary(database.db, parts.settings.databaseUrl);
+  return { ...parts, ...database, log, library, bearerLoader: createBearerLoader(database.pool) };
 }
 
 /** A website that may receive a sign-in may also call the API. Our own needs no CORS. */

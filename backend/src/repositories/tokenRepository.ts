@@ -1,4 +1,5 @@
 // Bearer tokens and authorization codes. Only their hashes are stored.
+import DataLoader from 'dataloader';
 import type { Selectable } from 'kysely';
 import { hash } from 'node:crypto';
 import type { Pool } from 'pg';
@@ -7,23 +8,32 @@ import type { Tables } from '../db/tables';
 
 const digest = (secret: string) => hash('sha256', secret, 'buffer');
 
+/** `expires_at` and `premium_until` are Unix timestamps in milliseconds; `account_id` is null for an unknown token. */
 interface BearerRow {
-  account_id: string;
-  premium: boolean | null;
-  renew: boolean;
+  account_id: string | null;
+  expires_at: number;
+  premium_until: number | null;
 }
 
-/** The one query that every signed-in request makes. */
-export async function findBearer(pool: Pool, token: string, now: number, renewBefore: number) {
-  const { rows } = await pool.query<BearerRow>({
-    name: 'find-bearer',
-    text: `select account_id, premium_until > to_timestamp($2) as premium, expires_at < to_timestamp($3) as renew
-           from tokens join accounts on accounts.id = account_id
-           where token_hash = $1 and expires_at > to_timestamp($2)`,
-    values: [digest(token), now / 1000, renewBefore / 1000],
-  });
-  return rows[0];
+/** Batches the token lookups of concurrent requests into one query. Results are not cached, so revocation is immediate. */
+export function createBearerLoader(pool: Pool) {
+  async function findBearers(tokens: readonly string[]) {
+    const { rows } = await pool.query<BearerRow>({
+      name: 'find-bearers',
+      // The subquery hides the length of $1 from the planner, so PostgreSQL reuses one generic plan for all batch sizes.
+      text: `select account_id, round(1000 * date_part('epoch', expires_at)) as expires_at,
+               round(1000 * date_part('epoch', premium_until)) as premium_until
+             from unnest((select $1::bytea[])) with ordinality as requested (token_hash, batch_index)
+             left join tokens using (token_hash) left join accounts on accounts.id = account_id
+             order by batch_index`,
+      values: [tokens.map(digest)],
+    });
+    return rows;
+  }
+  return new DataLoader(findBearers, { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate });
 }
+
+export type BearerLoader = ReturnType<typeof createBearerLoader>;
 
 export async function insertToken(db: Db, token: string, accountId: string, expiresAt: Date) {
   await db

@@ -2,13 +2,7 @@
 import { DAY_MS, HOUR_MS } from '@pupitre/core';
 import type { Context } from '../context';
 import { ApiError } from '../errors/ApiError';
-import {
-  deleteExpiredTokens,
-  deleteToken,
-  extendToken,
-  findBearer,
-  insertToken,
-} from '../repositories/tokenRepository';
+import { deleteExpiredTokens, deleteToken, extendToken, insertToken } from '../repositories/tokenRepository';
 
 const TOKEN_LIFETIME_MS = 90 * DAY_MS;
 // A use is recorded at most this often, so that requests do not each write.
@@ -22,15 +16,15 @@ export interface Caller {
 export const signInRequired = () => new ApiError('unauthorized', 'Sign in to continue.');
 
 export async function identifyCaller(
-  { db, pool, clock }: Context,
+  { db, bearerLoader, clock }: Context,
   token: string | undefined,
 ): Promise<Caller> {
   const now = clock.now();
   const expiry = now + TOKEN_LIFETIME_MS;
-  const bearer = token && (await findBearer(pool, token, now, expiry - RENEWAL_STEP_MS));
-  if (!bearer) throw signInRequired();
-  if (bearer.renew) await extendToken(db, token, new Date(expiry));
-  return { accountId: bearer.account_id, premium: bearer.premium === true };
+  const bearer = token && (await bearerLoader.load(token));
+  if (!bearer || !bearer.account_id || bearer.expires_at <= now) throw signInRequired();
+  if (bearer.expires_at < expiry - RENEWAL_STEP_MS) await extendToken(db, token, new Date(expiry));
+  return { accountId: bearer.account_id, premium: (bearer.premium_until ?? 0) > now };
 }
 
 export function requirePremium(caller: Caller): void {
