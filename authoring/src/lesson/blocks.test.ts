@@ -37,6 +37,13 @@ test('reads bars in the formulas of a table, and brackets in those of a title', 
   );
 });
 
+test.each([
+  ["**parce qu'**il pleut", '<b>parce qu’</b>il pleut'],
+  ["l'**agent** arrive", 'l’<b>agent</b> arrive'],
+])('parses emphasis next to the elision in %s', async (source, expectedText) => {
+  expect((await blocksOf(source))[0].text).toBe(expectedText);
+});
+
 test('sets a one-line $$ formula apart', async () => {
   expect((await blocksOf('Donc\n$$x$$\net voilà')).map(({ type }) => type)).toEqual([
     'paragraph',

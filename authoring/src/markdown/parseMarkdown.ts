@@ -43,19 +43,35 @@ const parser = unified()
   .use(remarkMath)
   .freeze();
 
-// Table rows and box titles are cut before their formulas are read, so `$|x|$` and `$[0;1[$` hide
-// their bars and brackets behind Unicode's non-characters meanwhile.
-const [SIGNS, MASKS] = ['|[]', '\uFDD0\uFDD1\uFDD2'];
+// Characters that the parser would misread are replaced with Unicode noncharacters, then restored in the tree.
+const MASKS: Record<string, string> = {
+  '|': '\uFDD0',
+  '[': '\uFDD1',
+  ']': '\uFDD2',
+  "'": '\uFDD3',
+  '’': '\uFDD4',
+};
 const FORMULA_OR_CODE = /\\.|`[^`]+`|\$(?!\s)[^$]*[^\s$]\$/g;
+const TABLE_ROW_OR_DIRECTIVE = /^[ >]*(?:\||:::).*/gm;
+// CommonMark does not close emphasis between punctuation and a letter, which French elision needs: `**qu'**il`.
+const APOSTROPHE_BEFORE_EMPHASIS = /(?<=\p{L})['’](?=\*+\p{L})/gu;
 
+const maskCharacter = (character: string) => MASKS[character] ?? character;
+
+/** Table cells and directive labels are tokenized before inline spans, which would split `$|x|$` or `$[0;1[$`. */
 function maskSpan(span: string): string {
   if (span.startsWith('\\')) return span;
-  const typed = span.startsWith('`') ? span.replace(/\\\|/g, '|') : span;
-  return typed.replace(/[|[\]]/g, (sign) => MASKS.charAt(SIGNS.indexOf(sign)));
+  const unescapedSpan = span.startsWith('`') ? span.replace(/\\\|/g, '|') : span;
+  return unescapedSpan.replace(/[|[\]]/g, maskCharacter);
 }
 
-const mask = (source: string) =>
-  source.replace(/^[ >]*(?:\||:::).*/gm, (line) => line.replace(FORMULA_OR_CODE, maskSpan));
+const maskSource = (source: string) =>
+  source
+    .replace(TABLE_ROW_OR_DIRECTIVE, (line) => line.replace(FORMULA_OR_CODE, maskSpan))
+    .replace(APOSTROPHE_BEFORE_EMPHASIS, maskCharacter);
+
+const unmaskText = (maskedText: string) =>
+  Object.entries(MASKS).reduce((text, [character, mask]) => text.replaceAll(mask, character), maskedText);
 
 export function descendants(root: Nodes): Nodes[] {
   const found: Nodes[] = [];
@@ -70,11 +86,12 @@ export function descendants(root: Nodes): Nodes[] {
 export const lineOf = (node: Nodes): number => node.position?.start.line ?? 1;
 
 export function parseMarkdown(source: string): { root: Root; sourceOf: (node: Nodes) => string } {
-  const masked = mask(source);
+  const masked = maskSource(source);
   const root = parser.parse(masked);
   for (const node of masked === source ? [] : descendants(root)) {
-    if ('value' in node)
-      node.value = node.value.replace(/[\uFDD0-\uFDD2]/g, (sign) => SIGNS.charAt(MASKS.indexOf(sign)));
+    if ('value' in node) node.value = unmaskText(node.value);
+    if (node.type === 'image' && node.alt) node.alt = unmaskText(node.alt);
+    if (node.type === 'image' && node.title) node.title = unmaskText(node.title);
   }
   return {
     root,
