@@ -30,5 +30,6 @@ export function toApiError(error: FastifyError, request: FastifyRequest): ApiErr
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message } = toApiError(error, request);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
-  reply.code(status).send({ code, message } satisfies ErrorBody);
+  // Media players rely on status 416 to recover from an out-of-range request.
+  reply.code(error.statusCode === 416 ? 416 : status).send({ code, message } satisfies ErrorBody);
 }
