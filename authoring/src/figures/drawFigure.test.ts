@@ -163,3 +163,10 @@ test('a flow across the Pacific leaves one side of the world and enters by the o
   );
   expect(svg.split(`stroke="${FIGURE_COLORS.green.light}"`)).toHaveLength(3);
 });
+
+test('the x-axis title is below the tick labels when the y axis has no ticks', async () => {
+  const figure = await draw(
+    'type: courbe, x: { min: 0, max: 10, titre: Temps en jours }, y: { min: 0, max: 5, graduations: false }, fonctions: [x/2]',
+  );
+  expect(find(figure, 'Temps en jours').y - find(figure, '10').y).toBeGreaterThan(12);
+});

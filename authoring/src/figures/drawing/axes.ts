@@ -69,6 +69,8 @@ export function drawAxes(sheet: Sheet, x: Axis, y: Axis): void {
     const at = beside([x.scale(value), originY], QUARTER_TURN, 5, block);
     const onZero = sharedZero && (value === 0 || Math.abs(at[0] - originX + 7) < block.width / 2 + 5);
     if (!onZero) sheet.label(block, sliding(at, 0, Math.min(9, block.width / 2 + 3)));
+    // Movable labels do not extend `sheet.bottom`, which positions the x-axis title.
+    sheet.add('', [[box.left, at[1] + block.height / 2]]);
   }
   for (const { value, block } of numberTicks(y.scale, y.ticks, 'height')) {
     const at = beside([originX, y.scale(value)], Math.PI, 6, block);
