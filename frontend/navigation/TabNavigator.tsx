@@ -10,7 +10,7 @@ import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
 // Off by default in browsers, where the keyboard could then reach the tabs that are out of sight.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
