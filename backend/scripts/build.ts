@@ -1,7 +1,7 @@
 // Bundles the workspaces' TypeScript into backend/dist. Libraries stay in node_modules.
 import { build, type Plugin } from 'esbuild';
 import { existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join, relative, resolve, sep } from 'node:path';
 
@@ -22,9 +22,14 @@ const leaveLibrariesOut: Plugin = {
 };
 
 await rm('dist', { recursive: true, force: true });
-await build({
+const { metafile } = await build({
   // inspectLesson is what the processes that typeset many lessons run.
-  entryPoints: ['./src/main.ts', '../authoring/src/inspectLesson.ts'],
+  entryPoints: [
+    './src/main.ts',
+    './src/cli/lessons.ts',
+    './src/cli/premium.ts',
+    '../authoring/src/inspectLesson.ts',
+  ],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
@@ -34,4 +39,6 @@ await build({
   target: 'node20',
   plugins: [leaveLibrariesOut],
   logLevel: 'info',
+  metafile: true,
 });
+await writeFile('dist/meta.json', JSON.stringify(metafile));

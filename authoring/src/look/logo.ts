@@ -1,5 +1,5 @@
 // Pupitre's emblem and name, side by side.
-import brand from './brand.json';
+import brand from './brand.json' with { type: 'json' };
 import { COLORS, TONES } from './colors';
 
 export const LOGO_SIZE = { width: 396, height: 100 };
