@@ -1,11 +1,14 @@
 // The server in production: failures, logs, jobs, stops and neighbours.
-import { createLogger, startWorker } from '@pupitre/backend';
+import { createLogger, publishLessons, startWorker } from '@pupitre/backend';
 import { DAY_MS } from '@pupitre/core';
+import { parseCrontab } from 'graphile-worker';
 import { randomBytes } from 'node:crypto';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createTasks, CRONTAB } from '../../backend/src/jobs/tasks';
 import { administer } from '../../dev/server/databases';
 import { latestCode, openSignIn, postForm } from '../../dev/server/testLogin';
 import { createClient } from '../support/client';
+import { createContent } from '../support/content';
 import { createTestDatabase } from '../support/database';
 import { newAddress } from '../support/family';
 import { startTestServer, type TestServer } from '../support/server';
@@ -33,6 +36,11 @@ afterAll(async () => {
 
 const count = async (rows: string) =>
   (await one.context.pool.query(`select count(*)::int from ${rows}`)).rows[0].count;
+
+async function getSignedVideoUrl(server: TestServer) {
+  const family = await server.signIn(newAddress(), { premium: true });
+  return new URL((await family.get('/lessons/algebre/video')).body.url, server.url);
+}
 
 test('two servers share codes, limits, tokens and sign-outs', async () => {
   const { email, token } = await one.signIn();
@@ -136,4 +144,36 @@ test('two workers clean up what has expired, and nothing else', async () => {
   const left = () => Promise.all(['tokens', 'mail_codes', 'limit_events'].map(count));
   await expect.poll(left, { timeout: 20_000 }).toEqual([1, 0, 2]);
   expect((await recent.get('/me')).status).toBe(200);
+});
+
+test('every task except render_video has a schedule', () => {
+  const scheduledTasks = parseCrontab(CRONTAB).map(({ task }) => task);
+  expect([...scheduledTasks, 'render_video'].sort()).toEqual(Object.keys(createTasks(one.context)).sort());
+});
+
+describe('after a lesson is published through one server', () => {
+  beforeAll(async () => {
+    const content = createContent();
+    await publishLessons(one.context.db, { contentDir: content.write([{ id: 'algebre' }]) });
+    return content.remove;
+  });
+
+  test('the other server lists it', async () => {
+    const family = await two.signIn();
+    await expect
+      .poll(async () => (await family.get('/catalogue?grade=4e')).body.subjects, { timeout: 20_000 })
+      .toMatchObject([{ chapters: [{ lessons: [{ id: 'algebre' }] }] }]);
+  });
+
+  test('the other server accepts its signed video URL', async () => {
+    const { pathname, search } = await getSignedVideoUrl(one);
+    expect((await two.anonymous.get(pathname + search)).status).toBe(200);
+  });
+
+  test('logs omit the signature of a video URL', async () => {
+    const url = await getSignedVideoUrl(one);
+    await one.anonymous.get(url.href);
+    await expect.poll(() => lines.join('')).toContain('"route":"/media/:file"');
+    expect(lines.join('')).not.toContain(url.searchParams.get('signature'));
+  });
 });
