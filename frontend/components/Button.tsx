@@ -21,8 +21,9 @@ interface Props {
   testID?: string;
 }
 
-const paint = ({ colors, tones }: Theme) => ({
-  primary: { buttonColor: colors.primary, textColor: colors.onPrimary },
+const getVariantColors = ({ colors, tones }: Theme) => ({
+  // Paper's default ripple is the text colour, which would take white on blue below 4.5:1 while pressed or hovered.
+  primary: { buttonColor: colors.primary, textColor: colors.onPrimary, rippleColor: colors.deepShadow },
   secondary: { buttonColor: colors.tint, textColor: tones.primary.text },
   text: { buttonColor: colors.clear, textColor: tones.primary.text },
   danger: { buttonColor: tones.danger.text, textColor: colors.card },
@@ -50,7 +51,7 @@ export function Button({
       contentStyle={[styles.content, compact && styles.compactContent]}
       labelStyle={compact ? styles.compactLabel : theme.type.button}
       maxFontSizeMultiplier={1.4}
-      {...paint(theme)[variant]}
+      {...getVariantColors(theme)[variant]}
       {...rest}
     >
       {label}
