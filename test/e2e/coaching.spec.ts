@@ -1,0 +1,209 @@
+// What to revise today: search, the daily review, revision plans, mock exams and the family view.
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { rightAnswers } from '../support/answers';
+import { createFamily, expect, test as base } from './support/fixtures';
+import {
+  button,
+  expectAccessible,
+  heading,
+  LESSON_ID,
+  LESSON_TITLE,
+  pressByKeyboard,
+} from './support/lesson';
+import { row, tab } from './support/shell';
+
+const test = base.extend<{ secondDevice: Page }>({
+  async secondDevice({ browser }, provide) {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
+});
+
+const parisDay = new Intl.DateTimeFormat('sv', { timeZone: 'Europe/Paris' });
+const dayIn = (count: number) =>
+  new Date(Date.parse(parisDay.format()) + count * 86_400_000).toISOString().slice(0, 10);
+
+async function createPupil({ premium = false } = {}) {
+  const family = await createFamily({ premium });
+  const profile = await family.addProfile();
+  const { version, questions } = (await family.get(`/questions?poolId=${LESSON_ID}`)).body;
+  const asked = questions.slice(0, 10);
+  return {
+    family,
+    profile,
+    open: (page: Page) => family.open(page, profile),
+    async tookQuiz(score: number, daysAgo = 0) {
+      const at = daysAgo ? `${dayIn(-daysAgo)}T10:00:00Z` : new Date().toISOString();
+      const { status } = await family.post('/attempts', {
+        id: randomUUID(),
+        profileId: profile.id,
+        lessonId: LESSON_ID,
+        poolVersion: version,
+        questionIds: asked.map(({ id }) => id),
+        answers: rightAnswers(asked, score),
+        startedAt: at,
+        finishedAt: at,
+        state: 'submitted',
+      });
+      expect(status).toBe(200);
+    },
+    async answerRight(page: Page, position: string) {
+      await expect(page.getByText(`Question ${position}`)).toBeVisible();
+      const shown = await page.getByTestId(/^question-/).getAttribute('data-testid');
+      const { kind, correct, key } = questions.find(({ id }) => shown === `question-${id}`);
+      if (kind === 'numeric') await page.getByRole('textbox', { name: 'Your answer' }).fill(key.value);
+      else for (const choice of correct) await page.getByTestId(`choice-${choice}`).click();
+      await button(page, /^(Next|Submit)$/).click();
+    },
+    async expectExportedThenDeleted(held: object) {
+      const exported = async () => (await family.get('/me/export')).body.profiles;
+      expect(await exported()).toMatchObject([held]);
+      await family.addProfile('Tom', '6e');
+      await family.delete(`/profiles/${profile.id}`);
+      expect(await exported()).toMatchObject([{ name: 'Tom', practiceRuns: [], plans: [] }]);
+    },
+    stored: (kind: string) =>
+      expect.poll(async () => (await family.get(`/progress?profileId=${profile.id}`)).body[kind]),
+  };
+}
+
+test('search forgives a typo, looks in other grades on request, and works offline', async ({
+  page,
+  context,
+  asPupil,
+}) => {
+  await asPupil();
+  const results = page.getByTestId('search-result');
+  await button(page, 'Search for a lesson').click();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('cellules');
+  await button(page, 'Search all grades').click();
+  await expect(results.first()).toContainText(/6e.*cellule/i);
+
+  await page.getByRole('searchbox').fill('pytagore');
+  await expect(page).toHaveURL('/recherche?q=pytagore');
+  await page.reload();
+  await expect(results.getByTestId('match').first()).toHaveText('Pythagore');
+  await expectAccessible(page);
+
+  await context.setOffline(true);
+  await page.getByRole('searchbox').fill('racines carre');
+  await expect(page.getByText('Offline, only the titles')).toBeVisible();
+  await expect(results.getByTestId('match')).toContainText(['racine', 'carrée']);
+  await pressByKeyboard(results.getByRole('button'));
+  await expect(heading(page, LESSON_TITLE)).toBeVisible();
+});
+
+test("yesterday's misses are reviewed offline, and the streak reaches a second device", async ({
+  page,
+  context,
+  secondDevice,
+}) => {
+  const pupil = await createPupil();
+  await pupil.tookQuiz(8, 1);
+  await pupil.open(page);
+  await expect(heading(page, '1-day streak')).toBeVisible();
+  await button(page, 'Review 2 questions').click();
+  await pupil.answerRight(page, '1 of 2');
+  await page.reload();
+  await expect(page.getByText('Question 2 of 2')).toBeVisible();
+
+  await context.setOffline(true);
+  await pupil.answerRight(page, '2 of 2');
+  await expect(page.getByTestId('score')).toContainText('2 out of 2');
+  await expect(button(page, 'Unlock corrections')).toBeVisible();
+  await expect(page.getByTestId(/^correction-/)).toHaveCount(0);
+  await button(page, /^Go .*Home$/i).click();
+  await expect(page.getByTestId('streak')).toContainText(/2-day streak.*Daily reviewDone/);
+  await context.setOffline(false);
+  await pupil.stored('practiceRuns').toHaveLength(1);
+
+  await pupil.open(secondDevice);
+  await expect(secondDevice.getByTestId('streak')).toContainText(/2-day streak.*Daily reviewDone/);
+  await expectAccessible(secondDevice);
+  await pupil.expectExportedThenDeleted({ practiceRuns: [{ kind: 'review' }] });
+});
+
+test("a plan shows today's share on Home, and is ticked and deleted on a second device", async ({
+  page,
+  secondDevice,
+}) => {
+  const pupil = await createPupil();
+  await pupil.tookQuiz(3, 2);
+  await pupil.open(page);
+  await row(page, 'Revision plan').click();
+  await page.getByLabel('Date of the test').fill(dayIn(-1));
+  await button(page, 'Make my plan').click();
+  await expect(page.getByRole('alert')).toContainText(['a name', 'Pick a date', 'at least one subject']);
+
+  await page.getByLabel('Name of the plan').fill('Contrôle de jeudi');
+  await page.getByLabel('Date of the test').fill(dayIn(3));
+  await pressByKeyboard(page.getByRole('checkbox', { name: 'Mathématiques' }), 'Space');
+  await expectAccessible(page);
+  await button(page, 'Make my plan').click();
+  await expect(heading(page, 'In 3 days')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('todays-share')).toContainText(/Pythagore.*Needs work · 30\s%/);
+
+  await pupil.stored('plans').toHaveLength(1);
+  await pupil.tookQuiz(9);
+  await pupil.open(secondDevice);
+  await expect(secondDevice.getByTestId('todays-share')).toContainText(/Pythagore.*Worked on today/);
+  await row(secondDevice, 'Contrôle de jeudi').click();
+  await button(secondDevice, 'Delete the plan').click();
+  await button(secondDevice, 'Delete').click();
+  await expect(secondDevice.getByTestId('todays-share')).toHaveCount(0);
+  await pupil.stored('plans').toMatchObject([{ deleted: true }]);
+  await pupil.expectExportedThenDeleted({ plans: [{ date: dayIn(3) }] });
+});
+
+test('a mock exam keeps its deadline through a reload, and is marked out of 20 when the time is up', async ({
+  page,
+  secondDevice,
+}) => {
+  const pupil = await createPupil({ premium: true });
+  await pupil.open(page);
+  await row(page, 'Mock exam').click();
+  await page.getByRole('switch', { name: 'Extra time' }).click();
+  await page.getByRole('checkbox', { name: 'Mathématiques' }).click();
+  await expect(page.getByText('20 questions · 40 min')).toBeVisible();
+  await button(page, 'Start the timer').click();
+  await pupil.answerRight(page, '1 of 20');
+  await expectAccessible(page);
+
+  await page.clock.setSystemTime(Date.now() + 31 * 60_000);
+  await page.reload();
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/^Time left: \d:\d\d$/);
+  await pupil.answerRight(page, '2 of 20');
+  await page.clock.setSystemTime(Date.now() + 40 * 60_000);
+  await expect(page.getByTestId('score')).toContainText('2/20');
+  await expect(page.getByTestId('lessons-to-revisit')).toContainText(/Pythagore.*18 of 20 missed/);
+  await expect(page.getByTestId('explanation')).toHaveCount(20);
+  await pupil.stored('practiceRuns').toHaveLength(1);
+
+  await pupil.open(secondDevice);
+  await row(secondDevice, 'Mock exam').click();
+  await expect(secondDevice.getByTestId('past-mocks')).toContainText('2/20');
+  await expectAccessible(secondDevice);
+  await pupil.expectExportedThenDeleted({ practiceRuns: [{ kind: 'mock' }], attempts: [] });
+});
+
+test("the family view shows each child's week, trend and weak lessons", async ({ page }) => {
+  const { family, profile, tookQuiz } = await createPupil();
+  const brother = await family.addProfile('Tom', '6e');
+  await family.open(page, brother);
+  await tab(page, 'Account').click();
+  await tookQuiz(1, 7);
+  await tookQuiz(4);
+  await row(page, 'Family view').click();
+  await expect(page.getByTestId(`child-${profile.id}`)).toContainText(
+    /Léa.*1 day worked.*\+30 points.*Stuck on.*Pythagore.*40\s%/,
+  );
+  await expect(page.getByTestId(`child-${brother.id}`)).toContainText(
+    /Tom.*0 days worked.*No quiz.*No weak lesson/,
+  );
+  await expectAccessible(page);
+});
