@@ -1,7 +1,8 @@
 // An in-memory fake of the API, for tests: an Axios adapter, and the controls that a test needs behind it.
-import { DAY_MS } from '@pupitre/core';
+import { DAY_MS, type Sheet } from '@pupitre/core';
 import { addProfile } from './accountRoutes';
 import { createAdapter } from './adapter';
+import { findEdition } from './contentRoutes';
 import { buildEdition, LESSON_SEEDS } from './seed';
 import type { Family, Purchase, State } from './state';
 
@@ -72,6 +73,13 @@ export function createMemoryApi({ now = () => Date.now() } = {}) {
       const earlier = editions.get(lessonId) ?? [];
       earlier.push(
         ...LESSON_SEEDS.filter(({ id }) => id === lessonId).map((seed) => buildEdition(seed, earlier.length)),
+      );
+    },
+    /** Replaces the `blocks` and `assets` of the lesson's course sheet, keeping its id and version. */
+    setCourseSheet(lessonId: string, { blocks, assets }: Pick<Sheet, 'blocks' | 'assets'>): void {
+      const edition = findEdition(state, lessonId);
+      edition.sheets = edition.sheets.map((sheet) =>
+        sheet.kind === 'course' ? { ...sheet, blocks, assets } : sheet,
       );
     },
     /** As after restoring a backup made before any work was done. */
