@@ -1,8 +1,10 @@
 // The server in production: failures, logs, jobs, stops and neighbours.
-import { createLogger, publishLessons, startWorker } from '@pupitre/backend';
+import { createLogger, createSmtpMailer, publishLessons, startWorker } from '@pupitre/backend';
 import { DAY_MS } from '@pupitre/core';
 import { parseCrontab } from 'graphile-worker';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTasks, CRONTAB } from '../../backend/src/jobs/tasks';
 import { administer } from '../../dev/server/databases';
@@ -118,6 +120,18 @@ test('logs name routes, and hold no token, code, query or address', async () => 
   expect(log).toContain('550 <[address]> is unknown');
   for (const secret of [family.token, family.email, `\\b${code}\\b`, 'confidential', 'code_challenge'])
     expect(log).not.toMatch(new RegExp(secret));
+});
+
+test('the sign-in page reports a refusal by the SMTP server', async () => {
+  const smtpServer = createServer((socket) => socket.end('421 Service not available\r\n'));
+  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void smtpServer.close());
+  const { port } = smtpServer.address() as AddressInfo;
+  const mailer = createSmtpMailer({ smtpUrl: `smtp://127.0.0.1:${port}`, mailFrom: 'bonjour@pupitre.test' });
+  vi.spyOn(one.context.mailer, 'send').mockImplementationOnce(mailer.send);
+
+  const response = await openSignIn(one.url).askForCode(newAddress());
+  expect(await response.text()).toContain('The mail could not be sent');
 });
 
 test('a stop lets a request finish', async () => {
