@@ -130,7 +130,7 @@ test('the sign-in page reports a refusal by the SMTP server', async () => {
   const mailer = createSmtpMailer({ smtpUrl: `smtp://127.0.0.1:${port}`, mailFrom: 'bonjour@pupitre.test' });
   vi.spyOn(one.context.mailer, 'send').mockImplementationOnce(mailer.send);
 
-  const response = await openSignIn(one.url).askForCode(newAddress());
+  const response = await openSignIn(one.url, { ui_locales: 'en' }).askForCode(newAddress());
   expect(await response.text()).toContain('The mail could not be sent');
 });
 
