@@ -27,7 +27,7 @@ const PARTS: Record<LessonTab, { icon: IconName; source: keyof Lesson; paid?: tr
 
 export function LessonScreen({ navigation, route: { params } }: ScreenProps<'Lesson'>) {
   const { t } = useTranslation();
-  const { study } = useDevice();
+  const { downloads, study } = useDevice();
   const premium = useAccess() === 'premium';
   const resource = useLesson(params.lessonId);
   const lesson = resource.data;
@@ -36,6 +36,7 @@ export function LessonScreen({ navigation, route: { params } }: ScreenProps<'Les
 
   const recordOpening = useEffectEvent(() => lesson && study.openLesson(lesson));
   useEffect(() => void recordOpening(), [lesson?.id]);
+  useEffect(() => lesson && downloads.watchLesson(lesson), [downloads, lesson]);
 
   if (!lesson) return <UnreadyScreen title={t('screens.Lesson')} resource={resource} />;
 

@@ -13,8 +13,11 @@ const BY_STATUS: Record<number, Failure> = {
   429: 'rate_limited',
 };
 
-/** A Wi-Fi portal or a proxy answered in the server's place: nothing was stored, and nothing refused. */
-const isForeign = (response: AxiosResponse) => String(response.headers['content-type']).includes('text/html');
+/** Whether a captive portal or a proxy sent `response`. The API sends no HTML, and all its errors are JSON. */
+function isForeign({ status, headers }: AxiosResponse): boolean {
+  const contentType = String(headers['content-type']);
+  return status < 400 ? contentType.includes('text/html') : !contentType.includes('application/json');
+}
 
 function failureOf(error: unknown): Failure {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) return 'internal';

@@ -15,7 +15,7 @@ import type { Outcome } from '../types/resource';
 import { createContentReader } from './contentReader';
 import { createFeedback } from './feedback';
 import { createLessonContent, partKey } from './lessonContent';
-import { createPracticeService } from './practiceService';
+import { createPracticeService, listReviewLessonIds } from './practiceService';
 import type { Scope } from './scope';
 import { createStudyRecorder } from './studyRecorder';
 import { createSyncEngine } from './syncEngine';
@@ -34,7 +34,7 @@ export function createDeviceData(scope: Scope, languageStore: LanguageStore, lea
   const settings = createSettingsStore(scope, languageStore);
   const account = createAccountStore(scope, { outbox, sendWaiting: sync.send, leave });
 
-  const cache = createCacheStore(scope, isNeeded);
+  const cache = createCacheStore(scope, listPinnedPrefixes);
   const subscription = createSubscriptionStore(scope, sync.now);
   const reader = createContentReader(cache, subscription, feedback);
   const catalogues = createCatalogueStore(scope, cache, reader);
@@ -56,17 +56,23 @@ export function createDeviceData(scope: Scope, languageStore: LanguageStore, lea
     return [account.refresh(), subscription.refresh(), ...[...grades].map(catalogues.refresh)];
   }
 
-  function isNeeded(key: string): boolean {
-    return (
-      key.startsWith(CATALOGUE_KEYS) ||
-      quizzes.all().some(({ attempt }) => key === partKey('quiz', attempt.lessonId, attempt.poolVersion)) ||
-      practice
-        .all()
-        .some(({ items }) =>
-          items.some((item) => key === partKey('quiz', item.lessonId, item.poolVersion)),
-        ) ||
-      exercises.all().some(({ lessonId, setVersion }) => key === partKey('exercises', lessonId, setVersion))
-    );
+  /** The cache keys of the catalogues, of every draft's questions, and of each profile's next daily review. */
+  function listPinnedPrefixes(): string[] {
+    const reviewLessonIds = profiles
+      .all()
+      .flatMap(({ id }) =>
+        listReviewLessonIds(history.view(id).summary, scope.clock.now(), { reviewCount: 1 }),
+      );
+    const draftPools = [
+      ...quizzes.all().map(({ attempt }) => attempt),
+      ...practice.all().flatMap(({ items }) => items),
+    ];
+    return [
+      CATALOGUE_KEYS,
+      ...draftPools.map(({ lessonId, poolVersion }) => partKey('quiz', lessonId, poolVersion)),
+      ...exercises.all().map(({ lessonId, setVersion }) => partKey('exercises', lessonId, setVersion)),
+      ...reviewLessonIds.map((lessonId) => partKey('quiz', lessonId, '')),
+    ];
   }
 
   function tidyDrafts(): void {

@@ -19,7 +19,17 @@ import { partKey, type LessonContent } from './lessonContent';
 import type { Scope } from './scope';
 
 const LOOK_AHEAD_MS = 7 * DAY_MS;
-const QUESTIONS_AHEAD = 3 * REVIEWS_A_DAY;
+const PREFETCHED_REVIEW_COUNT = 3;
+
+/** The lessons that the next `reviewCount` daily reviews draw from. */
+export function listReviewLessonIds(
+  { deck }: StudySummary,
+  now: number,
+  { reviewCount }: { reviewCount: number },
+): string[] {
+  const questions = dueQuestions(deck, now + LOOK_AHEAD_MS).slice(0, reviewCount * REVIEWS_A_DAY);
+  return [...new Set(questions.map(({ lessonId }) => lessonId))];
+}
 
 const questionsOf = (pool: Pool): DrawnQuestion[] => pool.questions.map((question) => ({ question, pool }));
 
@@ -50,9 +60,13 @@ export function createPracticeService(scope: Scope, cache: CacheStore, content: 
       const left = reviewsLeft(summary, now);
       const pools = new Map<string, Loaded<Pool>>();
       const due: DrawnQuestion[] = [];
+      let timedOut = false;
       for (const { lessonId, questionId } of dueQuestions(summary.deck, now)) {
         if (due.length === left) break;
+        // A timeout leaves the device online, so each further request would wait for its own timeout.
+        if (timedOut && !isOnDevice(lessonId)) continue;
         const pool = pools.get(lessonId) ?? (await latestPool(lessonId));
+        if (pool.status === 'timeout') timedOut = true;
         pools.set(lessonId, pool);
         if (pool.data)
           due.push(...questionsOf(pool.data).filter(({ question }) => question.id === questionId));
@@ -63,8 +77,8 @@ export function createPracticeService(scope: Scope, cache: CacheStore, content: 
       return due.length === 0 && unreached ? { status: 'offline' } : ready(due);
     },
     /** Brings the pools of the coming reviews onto the device. */
-    async fetchAhead({ deck }: StudySummary, now: number): Promise<void> {
-      for (const { lessonId } of dueQuestions(deck, now + LOOK_AHEAD_MS).slice(0, QUESTIONS_AHEAD))
+    async fetchAhead(summary: StudySummary, now: number): Promise<void> {
+      for (const lessonId of listReviewLessonIds(summary, now, { reviewCount: PREFETCHED_REVIEW_COUNT }))
         if (!isOnDevice(lessonId)) await latestPool(lessonId);
     },
     /** Offline it draws from the lessons on the device, provided that every chapter has one. */

@@ -28,8 +28,8 @@ function unpack(packed: string): object | undefined {
 
 export type CacheStore = ReturnType<typeof createCacheStore>;
 
-/** An entry that `isNeeded` gives way only to a pupil's work, on a full disk. */
-export function createCacheStore(scope: Scope, isNeeded: (key: string) => boolean) {
+/** A key that starts with one of `listPinnedPrefixes()` is evicted only to save a pupil's work on a full disk. */
+export function createCacheStore(scope: Scope, listPinnedPrefixes: () => string[]) {
   const { shelf } = scope;
   const index = createRecords<CacheEntry>(scope, 'cached', ['bytes', 'lastUse']);
   const memory = new Map<string, object>();
@@ -55,14 +55,19 @@ export function createCacheStore(scope: Scope, isNeeded: (key: string) => boolea
     ]);
   }
 
-  function evict(forWork: boolean): string[] {
-    const keys = oldestFirst();
-    const key = keys.find((candidate) => !isNeeded(candidate)) ?? (forWork ? keys[0] : undefined);
-    if (key === undefined) return [];
-    void drop([key]);
-    return [CONTENT_FOLDER + key];
+  /** Least recently used first. */
+  function listUnpinnedKeys(): string[] {
+    const pinnedPrefixes = listPinnedPrefixes();
+    return oldestFirst().filter((key) => !pinnedPrefixes.some((prefix) => key.startsWith(prefix)));
   }
-  shelf.whenFull(evict);
+
+  shelf.whenFull((forWork) => {
+    const key = listUnpinnedKeys()[0] ?? (forWork ? oldestFirst()[0] : undefined);
+    if (key === undefined) return [];
+    // The shelf removes the content itself. A queued removal would delete the new copy when `key` is being rewritten.
+    void index.remove((_, indexedKey) => indexedKey === key);
+    return [CONTENT_FOLDER + key];
+  });
 
   // A crash between an entry's two keys leaves one without the other.
   const stored = shelf.keysAtLaunch.flatMap((key) =>
@@ -102,14 +107,18 @@ export function createCacheStore(scope: Scope, isNeeded: (key: string) => boolea
         const overBudget = () =>
           usedBytes() - (index.get(key)?.bytes ?? 0) + packed.length > CACHE_BUDGET_BYTES;
         if (packed.length > CACHE_BUDGET_BYTES) return;
-        while (overBudget()) if (evict(false).length === 0) return;
+        while (overBudget()) {
+          const [evictedKey] = listUnpinnedKeys();
+          if (evictedKey === undefined) return;
+          void drop([evictedKey]);
+        }
         if (await shelf.save(CONTENT_FOLDER + key, { packed }))
           await index.put(key, { bytes: packed.length, lastUse: latestUse() + 1 });
       });
     },
     clear(): Promise<void> {
       memory.clear();
-      return drop(oldestFirst().filter((key) => !isNeeded(key)));
+      return drop(listUnpinnedKeys());
     },
   };
 }

@@ -66,6 +66,19 @@ export function createDownloadStore(
     store,
     isOffline,
     keepLesson,
+    /** Caches the missing parts of `lesson` when the connection returns or premium starts. Returns the unsubscribe function. */
+    watchLesson(lesson: Lesson): () => void {
+      const unsubscribeConnection = scope.connection.subscribe(({ online }) => {
+        if (online) void keepLesson(lesson);
+      });
+      const unsubscribeAccess = subscription.store.subscribe(({ access }, previous) => {
+        if (access === 'premium' && previous.access !== 'premium') void keepLesson(lesson);
+      });
+      return () => {
+        unsubscribeConnection();
+        unsubscribeAccess();
+      };
+    },
     async keepChapter({ id, lessons }: Pick<Chapter, 'id' | 'lessons'>): Promise<void> {
       if (store.getState()[id] === 'downloading') return;
       store.setState({ [id]: 'downloading' });

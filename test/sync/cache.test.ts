@@ -1,16 +1,16 @@
 import { MINUTE_MS } from '@pupitre/core';
-import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { respond } from '../../dev/memoryApi/adapter';
 import { openStorage } from '../../frontend/services/storage';
 import { CACHE_BUDGET_BYTES } from '../../frontend/stores/cacheStore';
+import { createNoise } from './support/cache';
 import { createDisk, never } from './support/disk';
 import { createHome, refuseWith } from './support/home';
 import { networkError, settle } from './support/phone';
 
 const lessonOf = (phone, id) => phone.data.catalogues.findLesson(id);
 const chapterOf = (phone) => phone.data.catalogues.store.getState()['4e'].subjects[0].chapters[0];
-const fifthOfBudget = () => ({ noise: randomBytes(CACHE_BUDGET_BYTES / 7).toString('base64') });
+const fifthOfBudget = () => createNoise(CACHE_BUDGET_BYTES / 7);
 
 test('the app starts and shows an opened lesson without waiting for any request', async () => {
   const { phone } = await createHome();
@@ -119,6 +119,24 @@ test('a downloaded chapter is marked, works offline, and counts as opened nowher
   expect(phone.summary().lessons.cubes).toBeUndefined();
 });
 
+test('a lesson opened offline is cached when the connection returns', async () => {
+  const { phone } = await createHome();
+  phone.goOffline();
+  await phone.open('cubes');
+  phone.data.downloads.watchLesson(lessonOf(phone, 'cubes'));
+  await phone.goOnline();
+  expect(phone.data.downloads.isOffline(lessonOf(phone, 'cubes'))).toBe(true);
+});
+
+test('the open lesson caches its explanations when premium starts', async () => {
+  const { phone, api } = await createHome();
+  phone.data.downloads.watchLesson(lessonOf(phone, 'carres'));
+  api.setPremium();
+  await settle(await phone.data.wake());
+  phone.goOffline();
+  expect((await phone.data.content.pool('carres')).data.explained).toBe(true);
+});
+
 test('a chapter that does not fit says so, and its lessons still open online', async () => {
   const { phone } = await createHome();
   phone.disk.capacity = phone.disk.size();
@@ -154,6 +172,18 @@ test('a full disk costs the cache, not the work', async () => {
   await phone.goOnline();
   expect([storedScores(), phone.data.cache.isStored('large')]).toEqual([[1, 2, 3, 4, 5, 6], false]);
   expect(phone.notices).not.toContain('saveFailed');
+});
+
+test('an entry that evicts its own older copy on a full disk is still stored after a restart', async () => {
+  const { phone } = await createHome();
+  await phone.data.downloads.clear();
+  await phone.data.cache.put('updated', createNoise(10_000));
+  await phone.data.cache.put('other', createNoise(10_000));
+  phone.disk.capacity = phone.disk.size();
+  const expected = createNoise(15_000);
+  await settle(await phone.data.cache.put('updated', expected));
+  await phone.launch();
+  expect(await phone.data.cache.get('updated')).toEqual(expected);
 });
 
 test('a save that fails is shown, and made good once there is room', async () => {

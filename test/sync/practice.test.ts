@@ -1,8 +1,9 @@
 import { DAY_MS, MINUTE_MS } from '@pupitre/core';
 import { expect, test } from 'vitest';
 import { rightAnswer } from '../support/answers';
+import { fillCache } from './support/cache';
 import { createHome } from './support/home';
-import { settle } from './support/phone';
+import { networkError, settle } from './support/phone';
 
 const dueOn = (phone, time, summary = phone.summary()) =>
   phone.data.practiceQuestions.dueToday(summary, Date.parse(time));
@@ -43,6 +44,27 @@ test('a review of misses made on another device runs offline, and stops at ten',
   await tablet.goOnline();
   await phone.launch();
   expect((await dueOn(phone, time())).data).toEqual([]);
+});
+
+test.each(['Léa', 'Tom'])('the next review stays on the device when %s fills the cache', async (name) => {
+  const { phone, time } = await createHome();
+  await phone.takeQuiz(0);
+  await phone.select(name);
+  await fillCache(phone);
+  phone.goOffline();
+  await phone.launch();
+  expect((await dueOn(phone, time(DAY_MS))).data).toHaveLength(10);
+});
+
+test('after one timeout, a review uses the cached pools and requests no other', async () => {
+  const { phone, time } = await createHome();
+  await phone.takeQuiz(0);
+  const deck = { ...phone.summary().deck, 'cubes/q01': [1], 'lumieres/q01': [1] };
+  phone.intercept('GET /questions', (_pass, config) => networkError(config, 'ETIMEDOUT'));
+  phone.requests.length = 0;
+  const { data } = await dueOn(phone, time(DAY_MS), { ...phone.summary(), deck });
+  expect(data).toHaveLength(10);
+  expect(phone.requests).toEqual(['GET /questions']);
 });
 
 test('withdrawn questions and lessons are neither counted nor in the way', async () => {

@@ -87,6 +87,14 @@ test.each([200, 401, 404])(
   },
 );
 
+test.each([401, 404])('a proxy’s empty %i neither ends the sign-in nor sets work aside', async (status) => {
+  const { phone, storedScores } = await createHome();
+  phone.intercept('', (_send, config) => respond(config, status, '', 'text/plain'));
+  await phone.takeQuiz(7);
+  await phone.goOnline();
+  expect(storedScores()).toEqual([7]);
+});
+
 test('a refused write is set aside, blocks no other, and can be tried again', async () => {
   const { phone, storedScores } = await createHome();
   phone.intercept('POST /attempts', (send, config) =>

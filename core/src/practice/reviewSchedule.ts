@@ -27,12 +27,20 @@ export function dueDay([missedAt, ...rightAt]: ReviewCard): string | null {
   return card.scheduled_days < MASTERED_DAYS ? addDays(day, card.scheduled_days) : null;
 }
 
+// Replaying FSRS for a full deck is slow. A card is replaced, never mutated, so its identity is a valid cache key.
+const dueDayCache = new WeakMap<ReviewCard, string | null>();
+
+function getCachedDueDay(card: ReviewCard): string | null {
+  if (!dueDayCache.has(card)) dueDayCache.set(card, dueDay(card));
+  return dueDayCache.get(card) ?? null;
+}
+
 /** Lessons take turns, starting with the one that has waited longest. */
 export function dueQuestions(deck: ReviewDeck, now: number): QuestionRef[] {
   const today = localDay(now);
   const oldestFirst = Object.entries(deck)
     .flatMap(([key, card]) => {
-      const day = dueDay(card);
+      const day = getCachedDueDay(card);
       return day && day <= today ? `${day}/${key}` : [];
     })
     .sort()
