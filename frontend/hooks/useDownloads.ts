@@ -7,15 +7,16 @@ import { CACHE_BUDGET_BYTES } from '../stores/cacheStore';
 import type { DownloadStatus } from '../stores/downloadStore';
 import { isUsersWork } from '../stores/outboxStore';
 import { useDevice } from './useDevice';
+import { useFocusedStore } from './useFocusedStore';
 import { useAccess } from './useSubscription';
 
 export function useOfflineLessons(lessons: readonly Lesson[]): ReadonlySet<string> {
   const { cache, downloads } = useDevice();
   // With premium, a lesson is whole only with its revision sheet.
   useAccess();
-  return useStore(
+  return useFocusedStore(
     cache.store,
-    useShallow(() => new Set(lessons.filter(downloads.isOffline).map(({ id }) => id))),
+    useShallow<void, Set<string>>(() => new Set(lessons.filter(downloads.isOffline).map(({ id }) => id))),
   );
 }
 
@@ -30,8 +31,8 @@ export function useChapterDownload(chapter: Pick<Chapter, 'id' | 'lessons'>) {
 
 export function useStorageUse() {
   const { cache, outbox } = useDevice();
-  const usedBytes = useStore(cache.store, cache.usedBytes);
-  const writes = useStore(outbox.store);
+  const usedBytes = useFocusedStore(cache.store, cache.usedBytes);
+  const writes = useFocusedStore(outbox.store, outbox.store.getState);
   return useMemo(() => {
     const work = Object.values(writes).filter(isUsersWork);
     return {

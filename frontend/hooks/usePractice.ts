@@ -2,7 +2,6 @@
 import type { Pool, PracticeRun } from '@pupitre/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { joinItems } from '../services/practiceService';
 import type { AskedQuestion, DrawnQuestion } from '../types/question';
 import type { Loaded, Resource, Source } from '../types/resource';
@@ -10,6 +9,7 @@ import type { PracticeDraft, PracticeItem } from '../types/study';
 import { useOnline } from './useConnection';
 import { useCatalogue } from './useContent';
 import { useDevice } from './useDevice';
+import { useFocusedStore } from './useFocusedStore';
 import { useActiveProfile } from './useProfiles';
 import { useResource } from './useResource';
 import { useHistoryLoaded, useSummary } from './useStudy';
@@ -18,7 +18,7 @@ import { useToday } from './useToday';
 export function usePracticeDraft(kind: PracticeRun['kind']): PracticeDraft | null {
   const { practice } = useDevice();
   const profileId = useActiveProfile()?.id;
-  return useStore(practice.store, () => practice.draftOf(kind, profileId));
+  return useFocusedStore(practice.store, () => practice.draftOf(kind, profileId));
 }
 
 /** What is left of today's review. It is worked out only while its screen is in front. */

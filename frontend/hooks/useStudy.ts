@@ -1,6 +1,6 @@
 // A pupil's history and work under way, unsent work included. The pupil is the active one unless named.
 import type { PracticeRun, QuizAttempt, RevisionPlan, StudySummary } from '@pupitre/core';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { outcomeOf } from '../services/api';
 import { ready, statusOf } from '../services/contentReader';
@@ -8,6 +8,7 @@ import type { StudyView } from '../services/history';
 import type { Resource, Source } from '../types/resource';
 import type { ExerciseDraft, QuizDraft } from '../types/study';
 import { useDevice } from './useDevice';
+import { useFocusedStore } from './useFocusedStore';
 import { useResource } from './useResource';
 
 const useProfileId = (named?: string): string =>
@@ -16,7 +17,7 @@ const useProfileId = (named?: string): string =>
 function useView(named?: string): StudyView {
   const { history } = useDevice();
   const profileId = useProfileId(named);
-  return useSyncExternalStore(history.subscribe, () => history.view(profileId));
+  return useFocusedStore(history, () => history.view(profileId));
 }
 
 export const useSummary = (profileId?: string): StudySummary => useView(profileId).summary;
@@ -64,11 +65,11 @@ export function useAttempt(attemptId: string): Resource<QuizAttempt> {
 export function useQuizDraft(lessonId: string): QuizDraft | null {
   const { quizzes } = useDevice();
   const profileId = useProfileId();
-  return useStore(quizzes.store, () => quizzes.draftOf(lessonId, profileId));
+  return useFocusedStore(quizzes.store, () => quizzes.draftOf(lessonId, profileId));
 }
 
 export function useExerciseDraft(lessonId: string): ExerciseDraft | null {
   const { exercises } = useDevice();
   const profileId = useProfileId();
-  return useStore(exercises.store, () => exercises.draftOf(lessonId, profileId));
+  return useFocusedStore(exercises.store, () => exercises.draftOf(lessonId, profileId));
 }
