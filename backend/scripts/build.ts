@@ -1,25 +1,7 @@
 // Bundles the workspaces' TypeScript into backend/dist. Libraries stay in node_modules.
-import { build, type Plugin } from 'esbuild';
-import { existsSync } from 'node:fs';
+import { build } from 'esbuild';
 import { rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-import { join, relative, resolve, sep } from 'node:path';
-
-const AUTHORING = resolve('../authoring');
-
-/** npm keeps some of authoring's libraries in that workspace: by name, dist would find another version. */
-function seenFromDist(library: string, importer: string): string {
-  const isNested = importer.startsWith(AUTHORING) && existsSync(join(AUTHORING, 'node_modules', library));
-  return isNested ? relative('dist', createRequire(importer).resolve(library)).replaceAll(sep, '/') : library;
-}
-
-const leaveLibrariesOut: Plugin = {
-  name: 'leave-libraries-out',
-  setup: (bundler) =>
-    bundler.onResolve({ filter: /^[^./]/ }, ({ path, importer }) =>
-      path.startsWith('@pupitre/') ? null : { path: seenFromDist(path, importer), external: true },
-    ),
-};
+import { externalizeLibraries } from './externalizeLibraries.mjs';
 
 await rm('dist', { recursive: true, force: true });
 const { metafile } = await build({
@@ -37,7 +19,7 @@ const { metafile } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  plugins: [leaveLibrariesOut],
+  plugins: [externalizeLibraries('dist')],
   logLevel: 'info',
   metafile: true,
 });

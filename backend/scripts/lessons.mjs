@@ -1,8 +1,9 @@
 // Runs the `lessons` command from a throwaway bundle: a TypeScript loader doubles the time of checking a lesson.
 import { build } from 'esbuild';
-import { mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { externalizeLibraries } from './externalizeLibraries.mjs';
 
 const backend = path.dirname(import.meta.dirname);
 // Inside the backend, so that the bundle finds its libraries.
@@ -10,11 +11,6 @@ const cache = path.join(backend, 'node_modules/.cache');
 mkdirSync(cache, { recursive: true });
 const outdir = mkdtempSync(path.join(cache, 'lessons-'));
 process.on('exit', () => rmSync(outdir, { recursive: true, force: true }));
-
-const libraries = ['core', 'authoring', 'backend']
-  .map((workspace) => JSON.parse(readFileSync(path.join(backend, '..', workspace, 'package.json'), 'utf8')))
-  .flatMap(({ dependencies }) => Object.keys(dependencies))
-  .filter((name) => !name.startsWith('@pupitre/'));
 
 await build({
   absWorkingDir: backend,
@@ -25,6 +21,6 @@ await build({
   splitting: true,
   platform: 'node',
   format: 'esm',
-  external: libraries,
+  plugins: [externalizeLibraries(outdir)],
 });
 await import(pathToFileURL(path.join(outdir, 'lessons.mjs')).href);

@@ -15,7 +15,7 @@ export const fromSource = (file: string) => ['--import', 'tsx', file];
 
 export function runLessons(databaseUrl: string, ...args: string[]) {
   const env = { ...process.env, DATABASE_URL: databaseUrl };
-  const child = spawn(process.execPath, [...fromSource('backend/src/cli/lessons.ts'), ...args], {
+  const child = spawn(process.execPath, ['backend/scripts/lessons.mjs', ...args], {
     cwd: ROOT,
     env,
   });
