@@ -15,7 +15,12 @@ it.each([
   ['−3 °C ou -5', 'moins 3 degrés Celsius ou moins 5'],
   ['12\u202f000 € et 5 %', '12000 euros et 5 pour cent'],
   ['1914-1918', '1914 à 1918'],
-  ['M. Jourdain et Mme Bovary', 'monsieur Jourdain et madame Bovary'],
+  ['M. Jourdain et Mme Loisel', 'monsieur Jourdain et madame Loisel'],
+  ['Pythagore, les algorithmes et Jules Ferry', 'pitagore, les algoritmes et Jules ferri'],
+  ['le PIB et l’ONU', 'le P.I.B et l’ONU'],
+  ['trois plus deux, a plus b, x² plus 1', 'trois plusse deux, a plusse b, x au carré plusse 1'],
+  ['De plus, il tend vers plus l’infini.', 'De plusse, il tend vers plusse l’infini.'],
+  ['À l’est, le bloc de l’Est', 'À l’èste, le bloc de l’èste'],
 ])('says %s as a teacher would', (written, spoken) => {
   expect(spokenFrench(written)).toBe(spoken);
 });
@@ -24,6 +29,8 @@ it.each([
   'Ce vers. Vers l’Inde. Le chromosome X. De la Vie. Mes amis.',
   'En 1789 l’Assemblée, en 800 s’ouvre',
   'la Covid-19, vingt-deux',
+  'Il n’y a plus un bruit, deux fois plus vite, les deux plus grands. Il ne bouge plus.',
+  'Est-ce vrai ? Elle ne l’est pas.',
 ])('leaves "%s" alone', (text) => expect(spokenFrench(text)).toBe(text));
 
 it('ends a sentence at a full stop, but not at an abbreviation', () => {

@@ -1,5 +1,6 @@
 // Spells out what a speech synthesiser would misread in French.
 import romans from 'romans';
+import { buildWordPattern, respellWords } from './pronunciation';
 
 const SMALL =
   'zéro un deux trois quatre cinq six sept huit neuf dix onze douze treize quatorze quinze seize dix-sept dix-huit dix-neuf'.split(
@@ -69,18 +70,16 @@ const UNITS: Record<string, string> = {
 };
 const FEMININE_UNITS = ['h', 'min', 'ms', 's', 'mol'];
 
-const word = (pattern: string) => new RegExp(`(?<![\\p{L}\\d])(?:${pattern})(?![\\p{L}\\d’'])`, 'gu');
-
 const ABBREVIATIONS: [RegExp, string][] = [
-  [word('av\\.(?= ?J)'), 'avant'],
-  [word('apr?\\.(?= ?J)'), 'après'],
-  [word('J\\.?-C\\.?'), 'Jésus-Christ'],
-  [word('c\\.-à-d\\.'), 'c’est-à-dire'],
-  [word('etc\\.'), 'et cetera'],
-  [word('M\\.(?= \\p{Lu})'), 'monsieur'],
-  [word('2n?de'), 'seconde'],
-  [word('Mme'), 'madame'],
-  [word('Mlle'), 'mademoiselle'],
+  [buildWordPattern('av\\.(?= ?J)'), 'avant'],
+  [buildWordPattern('apr?\\.(?= ?J)'), 'après'],
+  [buildWordPattern('J\\.?-C\\.?'), 'Jésus-Christ'],
+  [buildWordPattern('c\\.-à-d\\.'), 'c’est-à-dire'],
+  [buildWordPattern('etc\\.'), 'et cetera'],
+  [buildWordPattern('M\\.(?= \\p{Lu})'), 'monsieur'],
+  [buildWordPattern('2n?de'), 'seconde'],
+  [buildWordPattern('Mme'), 'madame'],
+  [buildWordPattern('Mlle'), 'mademoiselle'],
   [/\b[nN]° ?/g, 'numéro '],
   [/−|(?<![\p{L}\d])[-–](?=\d)|(?<=\d )-(?= \d)/gu, ' moins '],
   [/(?<=\d{3})[-–](?=\d{3})/g, ' à '],
@@ -98,9 +97,9 @@ const ABBREVIATIONS: [RegExp, string][] = [
   [/[[\]\p{Cc}]/gu, ' '],
 ];
 
-const ORDINAL = word(`(${ROMAN}|\\d+)(er|re|ère|e|ème|ᵉʳ|ʳᵉ|ᵉ)s?`);
-const NUMBERED_NAME = word(`(${NUMBERED}) (${ROMAN})`);
-const QUANTITY = word(`(\\d+(?:,\\d+)?) ?(${Object.keys(UNITS).join('|')})`);
+const ORDINAL = buildWordPattern(`(${ROMAN}|\\d+)(er|re|ère|e|ème|ᵉʳ|ʳᵉ|ᵉ)s?`);
+const NUMBERED_NAME = buildWordPattern(`(${NUMBERED}) (${ROMAN})`);
+const QUANTITY = buildWordPattern(`(\\d+(?:,\\d+)?) ?(${Object.keys(UNITS).join('|')})`);
 
 function cardinal(value: number): string {
   const [tens, unit] = [TENS[Math.floor(value / 10) - 2], value % 10];
@@ -131,7 +130,11 @@ export function spokenFrench(text: string): string {
       (_, name: string, number: string) => `${name} ${cardinal(romans.deromanize(number))}`,
     )
     .replace(QUANTITY, quantity);
-  return ABBREVIATIONS.reduce((spoken, [pattern, words]) => spoken.replace(pattern, words), counted)
+  const expandedText = ABBREVIATIONS.reduce(
+    (spoken, [pattern, words]) => spoken.replace(pattern, words),
+    counted,
+  )
     .replace(/ +/g, ' ')
     .trim();
+  return respellWords(expandedText);
 }
