@@ -21,6 +21,6 @@ export const checkVideoLayout = ({ scenes, assets }: Script): string[] =>
     ...(isLegible(sceneTitle(title, assets)) ? [] : [tooSmall(title)]),
     ...steps
       .flatMap((step) => (step.kind === 'show' ? step.blocks.flatMap(toUnits) : []))
-      .filter((unit) => !canBeLegible(unit, assets))
+      .filter((unit) => unit.type !== 'figure' && !canBeLegible(unit, assets))
       .map(({ words, type }) => tooSmall(words, ADVICE[type])),
   ]);

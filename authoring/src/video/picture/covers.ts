@@ -38,7 +38,7 @@ export function openingPainter(cover: Cover, assets: Assets, end: number): (brus
   return (brush) => {
     const { ctx, clock } = brush;
     paintCurtain(brush, -FRAME.height * clock.linear(end - CURTAIN_SECONDS, CURTAIN_SECONDS) ** 2, () => {
-      // The title is there from the first frame, which players show as the poster.
+      // The title and subtitle are visible from the first frame, which players show as the poster.
       paintLogo(brush, 'blue', MARGIN, 72, 0.84);
       at(ctx, MARGIN, top, () => title.paint(brush, beat, title.width));
       const shown = clock.ease(0.2, 0.6);
@@ -48,13 +48,7 @@ export function openingPainter(cover: Cover, assets: Assets, end: number): (brus
         TONES.accent.fill,
         6,
       );
-      at(
-        ctx,
-        MARGIN,
-        top + title.height + 80 - 20 * shown,
-        () => subtitle.paint(brush, beat, subtitle.width),
-        shown,
-      );
+      at(ctx, MARGIN, top + title.height + 60, () => subtitle.paint(brush, beat, subtitle.width));
     });
   };
 }

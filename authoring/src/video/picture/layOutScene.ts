@@ -14,7 +14,6 @@ const LEAST_CARD_WIDTH = 860;
 /** A figure that has been shown large steps aside to this width, and the text goes beside it. */
 const ASIDE_WIDTH = 650;
 const COLUMN: Box = { ...STAGE, x: STAGE.x + ASIDE_WIDTH + GAP, width: STAGE.width - ASIDE_WIDTH - GAP };
-const LEGIBLE_FIGURE_WIDTH = 780;
 const READING_SECONDS = 2.5;
 
 type StepUnit = Unit & { step: number };
@@ -99,10 +98,10 @@ function centered(piece: Piece, area: Box): Spot {
 function closeUpsOf(piece: Piece): Spot[] {
   if (fits([piece])) return [];
   const whole = centered(piece, CLOSE_UP);
-  if (piece.width >= LEGIBLE_FIGURE_WIDTH) return [whole];
-  const scale = (STAGE.width - 100) / piece.width;
-  const top = { x: STAGE.x + 50, y: CLOSE_UP.y, scale };
-  return [whole, top, { ...top, y: CLOSE_UP.y + CLOSE_UP.height - piece.height * scale }, whole];
+  const scale = piece.closeUpScale;
+  if (!scale) return [whole];
+  const top = { x: CLOSE_UP.x + (CLOSE_UP.width - piece.width * scale) / 2, y: CLOSE_UP.y, scale };
+  return [top, { ...top, y: CLOSE_UP.y + CLOSE_UP.height - piece.height * scale }, whole];
 }
 
 /** A figure has the stage to itself, then stays beside the cards that follow for as long as they suit a column. */

@@ -4,12 +4,15 @@ import { DOMParser, type Element } from '@xmldom/xmldom';
 import { svgPathProperties } from 'svg-path-properties';
 import { COLORS } from '../../../look/colors';
 import { CLOSE_UP } from '../tools/brush';
-import { paintSvg } from '../tools/paintSvg';
+import { measureInkExtent, paintSvg } from '../tools/paintSvg';
 import { card, type Piece, type Room } from './piece';
 
 const PADDING = 18;
 /** A figure that would be narrower than this is never shown whole. */
 const LEAST_WIDTH = 500;
+/** A narrower figure also gets close-ups. They crop it, which suits a timeline or a map better than a curve. */
+const LEGIBLE_WIDTH = { textHeavy: 880, other: 700 };
+const TEXT_HEAVY_WORD_COUNT = 8;
 const PANNED_WIDTH = 1000;
 const DRAWING_SECONDS = 2.4;
 /** How many parts are under way at once. */
@@ -42,6 +45,8 @@ function animate(svg: string): (progress: number) => string {
   };
 }
 
+const countLabelWords = (svg: string) => svg.replace(/<[^>]*>/g, ' ').match(/\p{L}{4,}/gu)?.length ?? 0;
+
 /** Whole if it is legible that way, and otherwise taller than the stage, to be panned along. */
 export function figure({ svg, width, height }: Figure, room: Room): Piece {
   const wholeWidth = Math.floor(
@@ -49,18 +54,23 @@ export function figure({ svg, width, height }: Figure, room: Room): Piece {
   );
   const shownWidth = wholeWidth >= LEAST_WIDTH ? wholeWidth : PANNED_WIDTH;
   const size = { width: shownWidth, height: (shownWidth * height) / width };
+  // Figures are padded to a common width. Without that padding, a narrow one stays larger beside the text.
+  const ink = measureInkExtent(svg, width / height);
   let drawing: ReturnType<typeof animate> | undefined;
-  return card({ ...room, size: PADDING }, { color: COLORS.card, padding: [1.5, 1] }, () => ({
-    ...size,
+  const piece = card({ ...room, size: PADDING }, { color: COLORS.card, padding: [1.5, 1] }, () => ({
+    width: shownWidth * (ink.right - ink.left),
+    height: size.height,
     legibility: Infinity,
     paint({ ctx, clock }, { start, end }, available) {
       drawing ??= animate(svg);
       const progress = clock.linear(start + 0.1, Math.min(DRAWING_SECONDS, (end - start) / 2));
       paintSvg(ctx, progress < 1 ? drawing(progress) : svg, {
-        x: (available - size.width) / 2,
+        x: (available - shownWidth * (ink.left + ink.right)) / 2,
         y: 0,
         ...size,
       });
     },
   }));
+  const legibleWidth = LEGIBLE_WIDTH[countLabelWords(svg) >= TEXT_HEAVY_WORD_COUNT ? 'textHeavy' : 'other'];
+  return shownWidth < legibleWidth ? { ...piece, closeUpScale: PANNED_WIDTH / shownWidth } : piece;
 }

@@ -9,6 +9,8 @@ export interface Piece {
   height: number;
   /** How much it was shrunk below what is legible; 1 or more when it is fine. */
   legibility: number;
+  /** Set on a figure whose labels are too small when it is shown whole: the scale of its close-ups. */
+  closeUpScale?: number;
   /** `width` may exceed the piece's own, when it lines up with its neighbours. */
   paint(brush: Brush, beat: Beat, width: number): void;
 }

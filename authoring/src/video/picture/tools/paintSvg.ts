@@ -4,6 +4,9 @@ import { LRUCache } from 'lru-cache';
 import { withFontFamilies } from '../../../look/fonts';
 import { type Box, FAMILIES } from './brush';
 
+/** The width of the raster on which an SVG is measured, in pixels. */
+const SAMPLE_WIDTH = 160;
+
 const rasters = new LRUCache<string, Canvas>({
   maxSize: 6_000_000,
   sizeCalculation: ({ width, height }) => width * height,
@@ -17,6 +20,20 @@ function rasterize(svg: string, width: number, height: number): Canvas {
   const canvas = createCanvas(width, height);
   canvas.getContext('2d').drawImage(image, 0, 0);
   return canvas;
+}
+
+/** The horizontal extent of an SVG's visible pixels, as fractions of its width. */
+export function measureInkExtent(svg: string, aspectRatio: number): { left: number; right: number } {
+  const pixels = rasterize(svg, SAMPLE_WIDTH, Math.ceil(SAMPLE_WIDTH / aspectRatio)).data();
+  let [left, right] = [0.5, 0.5];
+  for (let index = 0; index < pixels.length / 4; index++) {
+    const alpha = pixels[index * 4 + 3];
+    if (!alpha) continue;
+    const column = index % SAMPLE_WIDTH;
+    left = Math.min(left, column / SAMPLE_WIDTH);
+    right = Math.max(right, (column + 1) / SAMPLE_WIDTH);
+  }
+  return { left, right };
 }
 
 export function paintSvg(ctx: SKRSContext2D, svg: string, box: Box): void {
