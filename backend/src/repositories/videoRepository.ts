@@ -25,6 +25,7 @@ export const findFilmedLessons = (db: Db, ids?: string[]): Promise<FilmedLesson[
       'video_version as version',
       'video_seconds as seconds',
     ])
+    .orderBy('id')
     .$narrowType<{ version: string; seconds: number }>()
     .execute();
 
@@ -37,15 +38,25 @@ export async function findVideoSource(db: Db, { id, version }: FilmedLesson) {
   return row?.video_source;
 }
 
-/** A lesson has one waiting job at most: asking again only changes its place in the queue. */
-export async function addRenderJob(db: Db, lessonId: string, place: 'first' | 'last'): Promise<void> {
+/** A lesson has at most one pending job: adding it again only changes its priority. */
+export async function addRenderJobs(db: Db, lessonIds: string[], position: 'first' | 'last'): Promise<void> {
+  if (lessonIds.length === 0) return;
   await sql`
     select graphile_worker.add_job(
-      'render_video', ${JSON.stringify({ lessonId })}::json,
-      job_key := ${`video ${lessonId}`}, priority := ${place === 'first' ? -1 : 1}
+      'render_video', json_build_object('lessonId', lesson_id),
+      job_key := 'video ' || lesson_id, priority := ${position === 'first' ? -1 : 1}
     )
+    from unnest(${lessonIds}::text[]) as lesson_id
   `.execute(db);
 }
+
+/** Omits the captions, which are most of a row's size. */
+export const listVideoSummaries = (db: Db) =>
+  db
+    .selectFrom('videos')
+    .select(['lesson_id', 'recipe', 'state', sql<string | null>`result->>'file'`.as('file')])
+    .orderBy('lesson_id')
+    .execute();
 
 export const findVideo = (db: Db, key: VideoKey): Promise<VideoRow | undefined> =>
   db
@@ -54,12 +65,17 @@ export const findVideo = (db: Db, key: VideoKey): Promise<VideoRow | undefined> 
     .where((eb) => eb.and(key))
     .executeTakeFirst();
 
-export async function resetVideo(db: Db, key: VideoKey, now: Date): Promise<void> {
-  const row: VideoRow = { ...key, state: 'queued', tries: 0, result: null, updated_at: now };
+export async function resetVideos(db: Db, keys: VideoKey[], now: Date): Promise<void> {
+  if (keys.length === 0) return;
+  const initialValues = { state: 'queued', tries: 0, result: null, updated_at: now } as const;
   await db
     .insertInto('videos')
-    .values(row)
-    .onConflict((conflict) => conflict.column('lesson_id').doUpdateSet(row))
+    .values(keys.map((key) => ({ ...key, ...initialValues })))
+    .onConflict((conflict) =>
+      conflict
+        .column('lesson_id')
+        .doUpdateSet(({ ref }) => ({ ...initialValues, recipe: ref('excluded.recipe') })),
+    )
     .execute();
 }
 
@@ -75,13 +91,6 @@ export async function updateVideo(
     .where((eb) => eb.and(key))
     .execute();
 }
-
-export const listVideos = (db: Db, state: VideoRow['state']) =>
-  db
-    .selectFrom('videos')
-    .select(['lesson_id', sql<string | null>`result->>'file'`.as('file')])
-    .where('state', '=', state)
-    .execute();
 
 export async function deleteWithdrawnVideos(db: Db): Promise<void> {
   await db.deleteFrom('videos').where('lesson_id', 'not in', filmedLessons(db).select('id')).execute();

@@ -6,7 +6,7 @@ import { RENDERER_VERSION, renderVideo } from '@pupitre/authoring/video';
 import type { Context } from '../context';
 import { setVideoSeconds } from '../repositories/publicationRepository';
 import {
-  addRenderJob,
+  addRenderJobs,
   type FilmedLesson,
   findFilmedLessons,
   findVideo,
@@ -80,5 +80,5 @@ export async function renderLessonVideo(context: Context, lessonId: string): Pro
   // The job of a correction published meanwhile found the lesson taken.
   const latest = await current();
   if (latest && videoKey(latest).recipe !== videoKey(lesson).recipe)
-    await addRenderJob(context.db, lessonId, 'last');
+    await addRenderJobs(context.db, [lessonId], 'last');
 }
