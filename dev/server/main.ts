@@ -51,9 +51,10 @@ async function start({ lan, app }: { lan?: string | true; app: boolean }) {
     },
   });
   await listen(backend.storeServer, 'localhost', ports.store);
+  // Expo starts first because the initial publish typesets every lesson.
+  if (app) startExpo(ports, lanHost);
   await publishAndWatch(backend.context);
 
-  if (app) startExpo(ports, lanHost);
   stopOnSignal(() => Promise.all([backend.stop(), inbox.stop()]));
   const places = [
     ['App', app && appOrigins[0]],
