@@ -6,9 +6,13 @@
 
 #let drawing(svg, ..options) = image(bytes(svg), format: "svg", ..options)
 
+// In em: the line length of a list inside a box.
+#let max-formula-width = 42
+
 #let rich(spans) = for span in spans {
   if span.kind == "math" {
-    box(baseline: span.depth * 1em, drawing(span.svg, width: span.width * 1em, alt: span.text))
+    let unit = calc.min(1, max-formula-width / span.width) * 1em
+    box(baseline: span.depth * unit, drawing(span.svg, width: span.width * unit, alt: span.text))
   } else if span.kind == "code" {
     highlight(fill: colors.track, extent: 1pt, radius: 2pt, raw(span.text))
   } else {
@@ -21,7 +25,7 @@
 // Shrinks what cannot be wrapped to the width that it has.
 #let fitted(body) = layout(room => {
   let width = measure(body).width
-  if width > room.width { scale(room.width / width * 100%, reflow: true, box(width: width, body)) } else { body }
+  if width > room.width + 0.01pt { scale(room.width / width * 100%, reflow: true, box(width: width, body)) } else { body }
 })
 
 // Keeps a block on one page, unless it is long.
@@ -36,21 +40,39 @@
 
 #let box-title(tone, body) = block(sticky: true, below: 9pt, text(fill: tone.text, weight: 800, body))
 
+// The words and formulas of a cell, which a line break cannot split.
+#let split-words(spans) = spans.map(span => {
+  if span.kind == "math" { span } else { span.text.split(" ").map(word => span + (text: word)) }
+}).flatten()
+
+// Each column is at least as wide as its longest word. A table that is then wider than the page is scaled down.
 #let show-table(rows) = {
   set text(size: 9.5pt)
-  let cells = rows.map(row => row.map(cell => [#rich(cell)]))
-  whole(stroke: 0.8pt + colors.hairline, clip: true, context table(
-    // Wide columns yield to narrow ones, which then seldom wrap.
-    columns: range(cells.first().len()).map(column => {
-      calc.pow(calc.max(..cells.map(row => measure(row.at(column)).width.pt())) + 18, 0.7) * 1fr
-    }),
-    align: horizon,
-    inset: (x: 9pt, y: 7.5pt),
-    fill: (_, row) => if row == 0 { primary.tint } else { white },
-    stroke: (_, row) => if row > 0 { (top: 0.6pt + colors.hairline) },
-    table.header(..cells.first().map(cell => text(weight: 700, fill: colors.ink, cell))),
-    ..cells.slice(1).flatten(),
-  ))
+  let padding = 9pt
+  let render-cell(row, spans) = if row == 0 { text(weight: 700, fill: colors.ink)[#rich(spans)] } else [#rich(spans)]
+  let measure-columns(split) = range(rows.first().len()).map(column => {
+    let widths = rows.enumerate().map(((row, cells)) => {
+      split(cells.at(column)).map(spans => measure(render-cell(row, spans)).width)
+    })
+    calc.max(0pt, ..widths.flatten()) + 2 * padding
+  })
+  whole(stroke: 0.8pt + colors.hairline, clip: true, layout(region => {
+    let min-widths = measure-columns(spans => split-words(spans).chunks(1))
+    let max-widths = measure-columns(spans => (spans,))
+    let base-widths = if max-widths.sum() <= region.width { max-widths } else { min-widths }
+    let spare-width = calc.max(0pt, region.width - base-widths.sum())
+    // The exponent favours the columns that need little, which then seldom wrap.
+    let weights = max-widths.zip(min-widths).map(((max, min)) => calc.pow((max - min + padding).pt(), 0.7))
+    fitted(table(
+      columns: base-widths.zip(weights).map(((base, weight)) => base + spare-width * weight / weights.sum()),
+      align: horizon,
+      inset: (x: padding, y: 7.5pt),
+      fill: (_, row) => if row == 0 { primary.tint } else { white },
+      stroke: (_, row) => if row > 0 { (top: 0.6pt + colors.hairline) },
+      table.header(..rows.first().map(render-cell.with(0))),
+      ..rows.enumerate().slice(1).map(((row, cells)) => cells.map(render-cell.with(row))).flatten(),
+    ))
+  }))
 }
 
 #let show-block(it) = if it.type == "heading" {
@@ -92,6 +114,8 @@
 #set list(marker: text(fill: primary.fill, weight: 800)[•], indent: 4pt, body-indent: 7pt, spacing: 1em)
 #set enum(numbering: n => text(fill: primary.text, weight: 800)[#n.], indent: 2pt, spacing: 1em)
 #show raw: set text(font: ("DejaVu Sans Mono", "DejaVu Sans"), size: 9.3pt, fill: colors.ink)
+// Lets a very long token, such as a URL, wrap.
+#show regex("\\S{70,}"): token => token.text.clusters().chunks(10).map(chunk => box(chunk.join())).join()
 #show heading: set block(above: 21pt, below: 11pt)
 #show heading.where(level: 1): set text(size: 14.5pt, weight: 800, tracking: -0.2pt, fill: colors.ink)
 #show heading.where(level: 2): set text(size: 11.5pt, weight: 700, fill: primary.text)
@@ -115,7 +139,7 @@
   box(fill: primary.tint, radius: 12pt, inset: (x: 11pt, y: 7pt), text(size: 9pt, weight: 700, fill: primary.text, sheet.kind)),
 )
 #block(above: 24pt, below: 11pt, text(weight: 600, fill: primary.text, sheet.subtitle))
-#block(below: 13pt, par(leading: 0.45em, text(size: 24pt, weight: 800, tracking: -0.5pt, fill: colors.ink, sheet.title)))
+#block(below: 13pt, par(leading: 0.5em, text(size: 24pt, weight: 800, tracking: -0.5pt, fill: colors.ink, sheet.title)))
 #block(below: 16pt, rect(width: 44pt, height: 3.5pt, radius: 2pt, fill: rgb(sheet.accent)))
 
 #sheet.blocks.map(show-block).join()

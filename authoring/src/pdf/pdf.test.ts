@@ -5,7 +5,10 @@ import { renderSheetPdf } from '.';
 
 const assets: Sheet['assets'] = {
   glyphs: { x: 'M0 0H900V-700Z' },
-  formulas: { x: { viewBox: [0, -800, 1000, 1000], body: '<use href="#x"/>' } },
+  formulas: {
+    x: { viewBox: [0, -800, 1000, 1000], body: '<use href="#x"/>' },
+    long: { viewBox: [0, -800, 70_000, 1000], body: '<rect x="0" y="-500" width="70000" height="500"/>' },
+  },
   figures: {
     plan: {
       svg: '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 340 60"><text y="20" font-family="Absente">étiquette</text></svg>',
@@ -29,6 +32,7 @@ async function print(blocks: SheetBlock[], heading = {}) {
   const pages = [...(await (await PDFiumLibrary.init()).loadDocument(bytes)).pages()];
   return {
     pages: pages.map((page) => page.getText()),
+    rasterize: () => pages[0].render({ scale: 1, render: 'bitmap' }),
     size: Object.values(pages[0].getOriginalSize()).map(Math.floor),
   };
 }
@@ -83,4 +87,20 @@ it('carries a long table over numbered, credited pages without losing a row', as
   });
   expect(pages.join('\n').match(/ligne \d+/g)).toEqual(rows.flat());
   expect(pages[1]).toMatch(/en-tête[^]*écrite par A, relue par B le 2 mars 2026\s2 \/ 2/);
+});
+
+it('keeps the cells of a wide table from overlapping', async () => {
+  const header = Array<string>(8).fill('Désindustrialisation');
+  const { pages } = await print([{ type: 'table', rows: [header, header.map(() => 'a')] }]);
+  expect(pages[0]).toContain(header.join(' '));
+});
+
+it.each([
+  ['formula', '<m>long</m>'],
+  ['word', 'm'.repeat(120)],
+])('keeps a very long %s out of the right margin', async (_, text) => {
+  const { rasterize } = await print([{ type: 'paragraph', text }]);
+  const { data, width } = await rasterize();
+  const isInMargin = (byteIndex: number) => (byteIndex / 4) % width > width - 50;
+  expect(data.some((value, byteIndex) => value < 255 && isInMargin(byteIndex))).toBe(false);
 });
