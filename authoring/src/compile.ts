@@ -14,6 +14,11 @@ export async function compileLesson(file: string): Promise<CompileResult> {
   return accepted(await inspectLesson(file));
 }
 
+/** Loads the slowest of the modules that compiling a lesson would otherwise load on first use. */
+export async function preloadCompiler(): Promise<void> {
+  await Promise.all([import('./inspectLesson'), import('./typeset/mathjax'), import('./mathjs')]);
+}
+
 export const twinIdProblem = (file: string, id: string, otherFile: string): Problem => ({
   file,
   line: 2,

@@ -1,5 +1,5 @@
 // Lesson files in; outlines and checked, typeset lessons out. Heavy libraries load only when they are needed.
-export { compileLesson, compileLessons, twinIdProblem } from './compile';
+export { compileLesson, compileLessons, preloadCompiler, twinIdProblem } from './compile';
 export { readOutline } from './outline/readOutline';
 export { formatStats } from './outline/stats';
 export { formatProblem } from './problems';

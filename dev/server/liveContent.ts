@@ -1,5 +1,5 @@
 // Publishes the content folder, and again whenever a file in it is saved.
-import { formatProblem } from '@pupitre/authoring';
+import { formatProblem, preloadCompiler } from '@pupitre/authoring';
 import { type Context, publishLessons } from '@pupitre/backend';
 import { watch } from 'chokidar';
 import { once } from 'node:events';
@@ -33,5 +33,6 @@ export async function publishAndWatch({ db, settings: { contentDir } }: Context)
     clearTimeout(timer);
     timer = setTimeout(() => (latest = latest.then(publish).catch(console.error)), SETTLE_MS);
   });
-  await latest;
+  // Preloading keeps the first save nearly as fast as the next ones.
+  await Promise.all([latest, preloadCompiler()]);
 }
