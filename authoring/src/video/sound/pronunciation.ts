@@ -13,6 +13,8 @@ const STEM_RESPELLINGS: Record<string, string> = {
   lipid: 'lippid',
   lithe: 'lite',
   lithium: 'littiome',
+  lithosph: 'litosph',
+  mycorhiz: 'mikauris',
   myth: 'mit',
   pythagor: 'pitagor',
   rithm: 'ritm',
@@ -21,24 +23,35 @@ const STEM_RESPELLINGS: Record<string, string> = {
 };
 
 const WORD_RESPELLINGS: Record<string, string> = {
+  alfred: 'alfrède',
   arthur: 'artur',
   bergson: 'berksonne',
   bipédie: 'bippédie',
   bovary: 'bovari',
+  calife: 'kaliffe',
   danemark: 'danemarque',
   dos: 'dô',
   drancy: 'dranci',
   emprunts: 'emprun',
+  ethos: 'étosse',
   ferry: 'ferri',
   jury: 'juri',
+  khwarizmi: 'kouarizmi',
   kiev: 'kiève',
+  léry: 'léri',
+  luther: 'lutère',
   maghreb: 'magrèbe',
   malthus: 'maltusse',
+  pathos: 'patosse',
   ponty: 'ponti',
   shoah: 'choa',
   thêta: 'têta',
   thiérache: 'tiérache',
   thionville: 'tiyonville',
+  thylakoïde: 'tilakoïde',
+  thylakoïdes: 'tilakoïde',
+  uplet: 'u-plaît',
+  uplets: 'u-plaît',
   valéry: 'valéri',
   weil: 'veille',
   westphalie: 'vestfalie',
@@ -46,7 +59,7 @@ const WORD_RESPELLINGS: Record<string, string> = {
 
 /** Read letter by letter, unlike acronyms such as ONU or OTAN. */
 const INITIALISMS =
-  'ADP API ARN ATP CEE CNR COD COI EMC FLN FMI GES GPRF IA IDH IVG OMC OMS OSPF PIB RDA RFA SES SI UE URSS ZEE';
+  'ADP API ARN ATP CEE CNR COD COI EMC FLN FMI GES GPRF IA IDH IST IVG OMC OMS OSPF PIB RDA RFA SES SI UE URSS ZEE';
 
 const NUMBER =
   '\\d+|zéro|un|deux|trois|quatre|cinq|six|sept|huit|neuf|dix|onze|douze|treize|quatorze|quinze|seize|vingts?|trente|quarante|cinquante|soixante|cents?|mille';
