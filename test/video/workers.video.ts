@@ -63,6 +63,10 @@ it("streams a lesson's own MP4 with its captions", async () => {
 });
 
 it('is rendered to a file by the lessons command, with progress', async () => {
+  const figure = 'id: frise\ntype: frise\nalt: Une frise\nevenements: [{ date: 1789, texte: Révolution }]';
+  await publishVideo(
+    ['## Une figure', '', '```figure', figure, '```', '', '> Une date à retenir.'].join('\n'),
+  );
   const out = join(studio.mediaDir, 'ma vidéo.mp4');
   vi.stubEnv('CONTENT_DIR', studio.content.dir);
   expect(await lessons('video', LESSON.id, '--out', out)).toMatchObject({
