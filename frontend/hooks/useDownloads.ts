@@ -14,10 +14,8 @@ export function useOfflineLessons(lessons: readonly Lesson[]): ReadonlySet<strin
   const { cache, downloads } = useDevice();
   // With premium, a lesson is whole only with its revision sheet.
   useAccess();
-  return useFocusedStore(
-    cache.store,
-    useShallow<void, Set<string>>(() => new Set(lessons.filter(downloads.isOffline).map(({ id }) => id))),
-  );
+  const selectIds = useShallow(() => new Set(lessons.filter(downloads.isOffline).map(({ id }) => id)));
+  return useFocusedStore(cache.store, () => selectIds(cache.store.getState()));
 }
 
 export function useChapterDownload(chapter: Pick<Chapter, 'id' | 'lessons'>) {
