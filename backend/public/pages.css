@@ -179,7 +179,7 @@ input::placeholder {
 }
 input:focus-visible {
   --border: var(--primary);
-  outline: 1px solid var(--border);
+  outline: 2px solid var(--border);
   outline-offset: 0;
 }
 input[aria-invalid] {

@@ -1,10 +1,11 @@
 // Paper's button in the app's shapes. It fills its column unless it is `compact`.
-import type { StyleProp, ViewStyle } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton, Icon as PaperIcon } from 'react-native-paper';
 import type { IconName } from '../constants/icons';
 import type { Theme } from '../constants/theme';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 import { Spinner } from './Spinner';
+import { Text } from './Text';
 
 type Variant = 'primary' | 'secondary' | 'text' | 'danger';
 
@@ -41,28 +42,48 @@ export function Button({
 }: Props) {
   const theme = useTheme();
   const styles = useStyles();
+  // Paper truncates its own label to one line. Rendered through `icon`, the label wraps at large font scales.
+  const renderContent = ({ color }: { color: string }) => (
+    <View style={styles.row}>
+      {loading ? (
+        <Spinner color={color} />
+      ) : (
+        icon && <PaperIcon source={icon} color={color} size={theme.size.icon.regular} />
+      )}
+      <Text
+        centered
+        variant={compact ? 'compactButton' : 'button'}
+        selectable={false}
+        style={[styles.label, { color }]}
+      >
+        {label}
+      </Text>
+    </View>
+  );
   return (
     <PaperButton
       compact
       mode={variant === 'text' ? 'text' : 'contained'}
-      icon={loading ? ({ color }) => <Spinner color={color} /> : icon}
+      icon={renderContent}
       onPress={() => loading || onPress()}
       style={[styles.button, variant === 'secondary' && styles.outlined, style]}
       contentStyle={[styles.content, compact && styles.compactContent]}
-      labelStyle={compact ? styles.compactLabel : theme.type.button}
-      maxFontSizeMultiplier={1.4}
+      labelStyle={styles.hidden}
       {...getVariantColors(theme)[variant]}
       {...rest}
     >
-      {label}
+      {null}
     </PaperButton>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space, type }) => ({
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
   button: { borderRadius: radius.button, maxWidth: '100%' },
   outlined: { borderWidth: size.hairline, borderColor: colors.hairline },
-  content: { minHeight: size.control, paddingHorizontal: space.sm },
+  // Paper adds `space.sm` to the left of its icon.
+  content: { flexDirection: 'column', minHeight: size.control, padding: space.sm, paddingRight: space.lg },
   compactContent: { minHeight: size.target },
-  compactLabel: { ...type.button, fontSize: type.button.fontSize - 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  label: { flexShrink: 1 },
+  hidden: { display: 'none' },
 }));

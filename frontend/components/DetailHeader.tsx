@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGoBack } from '../hooks/useGoBack';
-import { makeStyles } from '../hooks/useTheme';
+import { makeStyles, useTheme } from '../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -18,6 +18,7 @@ interface Props {
 
 export function DetailHeader({ title, subtitle, closes, onBack, trailing }: Props) {
   const { t } = useTranslation();
+  const { stackedLayout } = useTheme();
   const styles = useStyles();
   const goBack = useGoBack();
   return (
@@ -28,11 +29,11 @@ export function DetailHeader({ title, subtitle, closes, onBack, trailing }: Prop
         onPress={onBack ?? goBack}
       />
       <View style={styles.words}>
-        <Text variant="heading" level={1} numberOfLines={3}>
+        <Text variant="heading" level={1}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={stackedLayout ? undefined : 2}>
             {subtitle}
           </Text>
         )}
@@ -42,7 +43,13 @@ export function DetailHeader({ title, subtitle, closes, onBack, trailing }: Prop
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1 },
+const useStyles = makeStyles(({ space, stackedLayout }) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: stackedLayout ? 'wrap' : 'nowrap',
+    alignItems: stackedLayout ? 'flex-start' : 'center',
+    justifyContent: 'flex-end',
+    gap: space.md,
+  },
+  words: { flex: 1, minWidth: stackedLayout ? '75%' : 0 },
 }));

@@ -35,18 +35,21 @@ export function MenuRow({
   busy,
   ...rest
 }: Props) {
-  const { roomyText } = useTheme();
+  const { roomyText, stackedLayout } = useTheme();
   const styles = useStyles();
   const content = (
     <>
-      <IconTile icon={icon} tone={destructive ? 'danger' : tone} size={tone ? 'regular' : 'small'} />
+      {!stackedLayout && (
+        <IconTile icon={icon} tone={destructive ? 'danger' : tone} size={tone ? 'regular' : 'small'} />
+      )}
       <View style={styles.words}>
         <Text variant="row" color={destructive ? 'danger' : 'ink'}>
           {label}
         </Text>
         {!!caption && <Text variant="caption">{caption}</Text>}
+        {stackedLayout && trailing}
       </View>
-      {trailing}
+      {!stackedLayout && trailing}
       {busy ? <Spinner /> : chevron && !roomyText && <Icon name="chevron-forward" size="small" />}
     </>
   );

@@ -14,7 +14,7 @@ import { makeStyles, useTheme } from '../hooks/useTheme';
 
 interface Props {
   children: ReactNode;
-  /** Stays in place above the content. */
+  /** Fixed above the content. In the stacked layout it would fill the window, so it scrolls. */
   header?: ReactNode;
   /** Stays in reach at the foot, above the keyboard. */
   footer?: ReactNode;
@@ -39,7 +39,7 @@ export function Screen({
   contentStyle,
   testID,
 }: Props) {
-  const { wide } = useTheme();
+  const { wide, stackedLayout } = useTheme();
   const styles = useStyles(narrow);
   const underTabBar = useContext(BottomTabBarHeightContext) !== undefined && !wide;
   return (
@@ -50,7 +50,7 @@ export function Screen({
       style={[styles.page, plain && styles.plain]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header && <View style={[styles.column, styles.header]}>{header}</View>}
+        {header && !stackedLayout && <View style={[styles.column, styles.header]}>{header}</View>}
         <ScrollView
           ref={scrollRef}
           // A page with nothing to press must still scroll from the keyboard.
@@ -63,11 +63,12 @@ export function Screen({
           contentContainerStyle={[
             styles.column,
             styles.content,
-            !header && styles.headless,
+            (!header || stackedLayout) && styles.headless,
             underTabBar && styles.aboveTabBar,
             contentStyle,
           ]}
         >
+          {stackedLayout && header}
           {children}
         </ScrollView>
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}

@@ -19,10 +19,11 @@ export function SectionTitle({ title, trailing }: { title: string; trailing?: Re
 const useStyles = makeStyles(({ space }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     marginTop: space.md,
     paddingHorizontal: space.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -33,7 +33,7 @@ export function StatRow({ children }: { children: ReactNode }) {
   return <View style={useStyles().row}>{children}</View>;
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  row: { flexDirection: 'row', gap: space.between },
-  tile: { flex: 1 },
+const useStyles = makeStyles(({ space, stackedLayout }) => ({
+  row: { flexDirection: stackedLayout ? 'column' : 'row', gap: space.between },
+  tile: { flex: stackedLayout ? undefined : 1 },
 }));

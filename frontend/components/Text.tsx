@@ -1,7 +1,8 @@
 // All of the app's text: a step of the type scale in one of the theme's inks.
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { inkColor, type Ink } from '../constants/theme';
-import type { TextVariant } from '../constants/typography';
+import { BROWSER_FONT_SCALE } from '../constants/browserFontScale';
+import { inkColor, type Ink, type TypeStyle } from '../constants/theme';
+import { TYPE_SCALE, type TextVariant, type TypeStep } from '../constants/typography';
 import { makeStyles, useTheme } from '../hooks/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -14,14 +15,29 @@ export interface TextProps extends NativeTextProps {
 
 const USUAL_INK: Partial<Record<TextVariant, Ink>> = { body: 'body', reading: 'body', caption: 'muted' };
 
+/** Applies `maxFontSizeMultiplier` in a browser, where react-native-web ignores it. */
+function capBrowserFontScale(style: TypeStyle, maxFontScale = Infinity): TypeStyle {
+  if (BROWSER_FONT_SCALE <= maxFontScale) return style;
+  const ratio = maxFontScale / BROWSER_FONT_SCALE;
+  return { ...style, fontSize: style.fontSize * ratio, lineHeight: style.lineHeight * ratio };
+}
+
 export function Text({ variant = 'body', color, centered, level, style, ...rest }: TextProps) {
   const { type } = useTheme();
   const styles = useStyles(color ?? USUAL_INK[variant] ?? 'ink');
+  const step: TypeStep = TYPE_SCALE[variant];
+  const maxFontScale = rest.maxFontSizeMultiplier ?? step.maxFontScale;
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[type[variant], styles.ink, centered && styles.centered, style]}
+      maxFontSizeMultiplier={maxFontScale}
+      style={[
+        capBrowserFontScale(type[variant], maxFontScale),
+        styles.ink,
+        centered && styles.centered,
+        style,
+      ]}
     />
   );
 }

@@ -1,4 +1,5 @@
 // Builds the theme that every style reads, from the window and the pupil's reading comfort.
+import { BROWSER_FONT_SCALE } from './browserFontScale';
 import { DARK_COLORS, DARK_TONES, LIGHT_COLORS, LIGHT_TONES } from './colors';
 import { RADIUS, SIZE, SPACE } from './layout';
 import {
@@ -6,6 +7,7 @@ import {
   DYSLEXIC_FIT,
   INTER,
   MAX_LABEL_FACTOR,
+  STACKED_LAYOUT_SCALE,
   TEXT_SIZE_FACTOR,
   TYPE_SCALE,
   WIDE_SPACING,
@@ -37,7 +39,8 @@ function typeStyle(variant: TextVariant, options: ThemeOptions): TypeStyle {
   const step: TypeStep = TYPE_SCALE[variant];
   const { dyslexicFont, windowScale } = options;
   const chosen = TEXT_SIZE_FACTOR[options.textSize];
-  const factor = windowScale * (step.tight ? Math.min(chosen, dyslexicFont ? 1 : MAX_LABEL_FACTOR) : chosen);
+  const comfortFactor = step.tight ? Math.min(chosen, dyslexicFont ? 1 : MAX_LABEL_FACTOR) : chosen;
+  const factor = windowScale * comfortFactor * BROWSER_FONT_SCALE;
   const fontSize = Math.round(step.size * factor * (dyslexicFont ? DYSLEXIC_FIT.size : 1));
   const spaced = options.wideSpacing && !step.tight;
   const trackingEm = (dyslexicFont ? DYSLEXIC_FIT.trackingEm : 0) + (spaced ? WIDE_SPACING.trackingEm : 0);
@@ -53,17 +56,27 @@ export function buildTheme(options: ThemeOptions) {
   const colors = options.dark ? DARK_COLORS : LIGHT_COLORS;
   const variants = Object.keys(TYPE_SCALE) as TextVariant[];
   const type = Object.fromEntries(variants.map((variant) => [variant, typeStyle(variant, options)]));
+  const systemScale = options.fontScale * BROWSER_FONT_SCALE;
+  const letterWidthScale =
+    (options.dyslexicFont ? DYSLEXIC_FIT.letterWidth : 1) *
+    (options.wideSpacing ? WIDE_SPACING.letterWidth : 1);
+  const comfortScale = TEXT_SIZE_FACTOR[options.textSize] * (options.dyslexicFont ? DYSLEXIC_FIT.size : 1);
+  const textWidthScale = systemScale * comfortScale * letterWidthScale;
   return {
     dark: options.dark,
     wide: options.wide,
     reducedMotion: options.reducedMotion,
     fontScale: options.fontScale,
+    /** Width of a letter relative to Inter with normal spacing, at the same font size. */
+    letterWidthScale,
     /** Words take more room than usual: grids should drop a column. */
     roomyText:
       options.textSize !== 'normal' ||
       options.wideSpacing ||
       options.dyslexicFont ||
-      options.fontScale > MAX_LABEL_FACTOR,
+      systemScale > MAX_LABEL_FACTOR,
+    /** Text needs the full width: rows become columns and drop their decoration. */
+    stackedLayout: !options.wide && textWidthScale >= STACKED_LAYOUT_SCALE,
     colors,
     tones: options.dark ? DARK_TONES : LIGHT_TONES,
     fonts: options.dyslexicFont ? DYSLEXIC : INTER,

@@ -24,14 +24,17 @@ export interface TypeStep {
   tracking?: number;
   /** Already large, or held to one line: reading comfort enlarges it only a little. */
   tight?: boolean;
+  /** Upper bound on the system's font scale, so that a long word still fits a 320-point line. */
+  maxFontScale?: number;
 }
 
 export const TYPE_SCALE = {
-  figure: { size: 32, line: 38, weight: 'heavy', tracking: -1, tight: true },
-  title: { size: 22, line: 28, weight: 'heavy', tracking: -0.5, tight: true },
-  heading: { size: 17, line: 23, weight: 'heavy', tracking: -0.3 },
+  figure: { size: 32, line: 38, weight: 'heavy', tracking: -1, tight: true, maxFontScale: 1.25 },
+  title: { size: 22, line: 28, weight: 'heavy', tracking: -0.5, tight: true, maxFontScale: 1.5 },
+  heading: { size: 17, line: 23, weight: 'heavy', tracking: -0.3, maxFontScale: 1.75 },
   reading: { size: 16, line: 27, weight: 'regular' },
-  button: { size: 16, line: 22, weight: 'semibold', tight: true },
+  button: { size: 16, line: 22, weight: 'semibold', tight: true, maxFontScale: 1.75 },
+  compactButton: { size: 14, line: 20, weight: 'semibold', tight: true },
   row: { size: 15, line: 21, weight: 'semibold', tracking: -0.1 },
   body: { size: 15, line: 22, weight: 'regular' },
   label: { size: 13, line: 18, weight: 'semibold' },
@@ -47,7 +50,10 @@ export const TEXT_SIZE_FACTOR = { normal: 1, large: 1.15, larger: 1.3 };
 /** Labels of bars and buttons have a single line to fit in, so they grow no further than this. */
 export const MAX_LABEL_FACTOR = 1.1;
 
-/** OpenDyslexic draws larger and wider than Inter at the same size. */
-export const DYSLEXIC_FIT = { size: 0.88, trackingEm: -0.05 };
+/** From this combined text scale on, a phone has no room for text beside other content. */
+export const STACKED_LAYOUT_SCALE = 1.5;
 
-export const WIDE_SPACING = { line: 1.2, trackingEm: 0.05 };
+/** OpenDyslexic draws larger and wider than Inter at the same size. */
+export const DYSLEXIC_FIT = { size: 0.88, trackingEm: -0.05, letterWidth: 1.4 };
+
+export const WIDE_SPACING = { line: 1.2, trackingEm: 0.05, letterWidth: 1.1 };

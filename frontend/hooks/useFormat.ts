@@ -19,6 +19,7 @@ export function useFormat() {
       date: (time: string) => date(new Date(time), { year: 'numeric' }),
       /** A calendar day, written YYYY-MM-DD, with its weekday. */
       day: (day: string) => date(noonOf(day), { weekday: 'long' }),
+      dayWithYear: (day: string) => date(noonOf(day), { weekday: 'long', year: 'numeric' }),
       shortDay: (day: string) => date(noonOf(day), { day: '2-digit', month: '2-digit' }),
       weekdayInitial: (day: string) => noonOf(day).toLocaleDateString(locale, { weekday: 'narrow' }),
       daysLeft: (count: number) =>

@@ -1,5 +1,5 @@
 // A revision plan as it is being written: its fields, what is wrong with them, and saving it.
-import { addDays, localDay, planDates, type RevisionPlan, type Subject } from '@pupitre/core';
+import { addDays, daysBetween, localDay, planDates, type RevisionPlan, type Subject } from '@pupitre/core';
 import { useState } from 'react';
 import { useDevice } from './useDevice';
 import { useToday } from './useToday';
@@ -10,10 +10,11 @@ export function usePlanDraft(profileId: string, subjects: Subject[], edited: Rev
   const { study, newId } = useDevice();
   const today = useToday();
   const chapters = subjects.flatMap((subject) => subject.chapters);
+  const suggestedDate = addDays(localDay(today), SUGGESTED_DAYS);
   const [initial] = useState(() => ({
     id: edited?.id ?? newId(),
     title: edited?.title ?? '',
-    date: edited?.date ?? addDays(localDay(today), SUGGESTED_DAYS),
+    date: edited?.date ?? suggestedDate,
     chosen: chapters.flatMap(({ id, lessons }) =>
       lessons.some((lesson) => edited?.lessonIds.includes(lesson.id)) ? id : [],
     ),
@@ -37,6 +38,9 @@ export function usePlanDraft(profileId: string, subjects: Subject[], edited: Rev
   return {
     ...fields,
     dates,
+    suggestedDate,
+    /** Null while `date` is incomplete or out of range. */
+    daysLeft: problems.date ? null : daysBetween(localDay(today), date),
     changed: fields !== initial,
     problems: tried ? problems : null,
     change: (change: Partial<typeof fields>) => setFields((last) => ({ ...last, ...change })),

@@ -75,7 +75,7 @@ export function RailLayout({ state, navigation, children }: Props) {
           </View>
           <Tappable onPress={() => open('ProfilePicker')} style={styles.profile}>
             <Avatar name={profile.name} color={profile.avatarColor} />
-            <Text variant="row" numberOfLines={1} style={styles.fill}>
+            <Text variant="row" numberOfLines={2} style={styles.fill}>
               {profile.name}
             </Text>
             <Icon name="swap-horizontal" label={t('screens.ProfilePicker')} />

@@ -11,14 +11,19 @@ import { StreakCard } from '../components/home/StreakCard';
 import { SubjectShortcuts } from '../components/home/SubjectShortcuts';
 import { TodaysShare } from '../components/home/TodaysShare';
 import { WorkOnThese } from '../components/home/WorkOnThese';
+import { MenuCard } from '../components/MenuCard';
+import { MenuRow } from '../components/MenuRow';
 import { PageHeader } from '../components/PageHeader';
 import { Screen } from '../components/Screen';
 import { SearchButton } from '../components/search/SearchButton';
+import { NoSubjects } from '../components/subjects/NoSubjects';
 import { Tappable } from '../components/Tappable';
 import { useActiveProfile } from '../hooks/useProfiles';
 import { useProgramme } from '../hooks/useProgramme';
 import { makeStyles } from '../hooks/useTheme';
 import { useToday } from '../hooks/useToday';
+import { lessonsOf } from '../utils/lessonsOf';
+import { splitSubjects } from '../utils/splitSubjects';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -50,15 +55,30 @@ export function HomeScreen() {
       <Awaited resource={programme}>
         {({ subjects, lessons, exams }) => {
           const countdown = examCountdown(exams, profile.grade, today);
+          const { enrolled, others, lacksSpecialities, othersTitleKey } = splitSubjects(subjects, profile);
           return (
             <>
               <NextStep lessons={lessons} />
               <StreakCard today={today} />
-              {countdown && <CountdownCard countdown={countdown} lessons={lessons} />}
+              {countdown && (
+                <CountdownCard countdown={countdown} lessons={enrolled.flatMap(lessonsOf)} today={today} />
+              )}
+              {lacksSpecialities && (
+                <MenuCard>
+                  <MenuRow
+                    icon="school-outline"
+                    tone="violet"
+                    label={t('home.pickSpecialities')}
+                    caption={t('home.pickSpecialitiesHint')}
+                    onPress={() => navigation.navigate('ProfileForm', { profileId: profile.id })}
+                  />
+                </MenuCard>
+              )}
               <TodaysShare lessons={lessons} today={today} />
               <WorkOnThese lessons={lessons} />
-              <SubjectShortcuts subjects={subjects} />
-              {subjects.length > 0 && <Prepare today={today} />}
+              <SubjectShortcuts title={t('home.subjects')} subjects={enrolled} />
+              {subjects.length > 0 ? <Prepare today={today} /> : <NoSubjects />}
+              <SubjectShortcuts title={t(othersTitleKey)} subjects={others} />
             </>
           );
         }}

@@ -16,5 +16,5 @@ export function MockExamScreen() {
   if (draft) return <MockUnderWay draft={draft} />;
   if (!profile || !programme.data)
     return <UnreadyScreen title={t('screens.MockExam')} resource={programme} />;
-  return <MockSetup profileId={profile.id} subjects={quizzedSubjects(programme.data.subjects)} />;
+  return <MockSetup profile={profile} subjects={quizzedSubjects(programme.data.subjects)} />;
 }

@@ -19,7 +19,7 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>) {
   const { t } = useTranslation();
-  const { wide } = useTheme();
+  const { wide, stackedLayout } = useTheme();
   const { profiles } = useDevice();
   const family = useProfiles();
   const active = useActiveProfile();
@@ -51,7 +51,7 @@ export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>
     >
       <Awaited resource={family}>
         {(members) => (
-          <Grid columns={members.length === 0 ? 1 : wide ? 4 : 2}>
+          <Grid columns={members.length === 0 || stackedLayout ? 1 : wide ? 4 : 2}>
             {members.map((profile) => (
               <ProfileCard
                 key={profile.id}

@@ -6,13 +6,16 @@ import { Note } from '../components/Note';
 import { PageHeader } from '../components/PageHeader';
 import { SubjectProgress } from '../components/progress/SubjectProgress';
 import { Screen } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
 import { LoadingState } from '../components/StateView';
 import { StatRow, StatTile } from '../components/StatTile';
 import { NoSubjects } from '../components/subjects/NoSubjects';
 import { useOnline } from '../hooks/useConnection';
 import { useFormat } from '../hooks/useFormat';
+import { useActiveProfile } from '../hooks/useProfiles';
 import { useProgramme } from '../hooks/useProgramme';
 import { useHistoryLoaded, useSummary } from '../hooks/useStudy';
+import { splitSubjects } from '../utils/splitSubjects';
 
 export function ProgressScreen() {
   const { t } = useTranslation();
@@ -21,6 +24,8 @@ export function ProgressScreen() {
   const summary = useSummary();
   const historyLoaded = useHistoryLoaded();
   const online = useOnline();
+  const profile = useActiveProfile();
+  if (!profile) return null;
 
   return (
     <Screen>
@@ -30,6 +35,7 @@ export function ProgressScreen() {
           if (online && !historyLoaded) return <LoadingState />;
           if (subjects.length === 0) return <NoSubjects />;
           const { done, averagePct } = standing(summary, lessons);
+          const { enrolled, others, othersTitleKey } = splitSubjects(subjects, profile);
           return (
             <>
               <StatRow>
@@ -48,7 +54,11 @@ export function ProgressScreen() {
                 <Note tone="accent" icon="cloud-offline-outline" message={t('progress.partial')} />
               )}
               {historyLoaded && done === 0 && <Note message={t('progress.howTo')} />}
-              {subjects.map((subject) => (
+              {enrolled.map((subject) => (
+                <SubjectProgress key={subject.id} subject={subject} />
+              ))}
+              {others.length > 0 && <SectionTitle title={t(othersTitleKey)} />}
+              {others.map((subject) => (
                 <SubjectProgress key={subject.id} subject={subject} />
               ))}
             </>

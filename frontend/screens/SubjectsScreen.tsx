@@ -16,8 +16,7 @@ import { useActiveProfile } from '../hooks/useProfiles';
 import { useProgramme } from '../hooks/useProgramme';
 import { useSummary } from '../hooks/useStudy';
 import { lessonsOf } from '../utils/lessonsOf';
-
-const GROUPS = ['mine', 'common', 'specialities'] as const;
+import { splitSubjects } from '../utils/splitSubjects';
 
 export function SubjectsScreen() {
   const { t } = useTranslation();
@@ -25,8 +24,6 @@ export function SubjectsScreen() {
   const programme = useProgramme();
   if (!profile) return null;
 
-  const groupOf = ({ id, speciality }: Subject) =>
-    !speciality ? 'common' : profile.specialities.includes(id) ? 'mine' : 'specialities';
   return (
     <Screen>
       <PageHeader
@@ -35,27 +32,25 @@ export function SubjectsScreen() {
         trailing={<SearchButton />}
       />
       <Awaited resource={programme}>
-        {({ subjects }) =>
-          subjects.length === 0 ? (
-            <NoSubjects />
-          ) : (
-            GROUPS.map((group) => {
-              const members = subjects.filter((subject) => groupOf(subject) === group);
-              return (
-                members.length > 0 && (
-                  <Fragment key={group}>
-                    {members.length < subjects.length && <SectionTitle title={t(`subjects.${group}`)} />}
-                    <MenuCard>
-                      {members.map((subject) => (
-                        <SubjectRow key={subject.id} subject={subject} />
-                      ))}
-                    </MenuCard>
-                  </Fragment>
-                )
-              );
-            })
-          )
-        }
+        {({ subjects }) => {
+          if (subjects.length === 0) return <NoSubjects />;
+          const { enrolled, others, othersTitleKey } = splitSubjects(subjects, profile);
+          const groups = [
+            { title: t('subjects.mine'), members: enrolled.filter(({ speciality }) => speciality) },
+            { title: t('subjects.common'), members: enrolled.filter(({ speciality }) => !speciality) },
+            { title: t(othersTitleKey), members: others },
+          ].filter(({ members }) => members.length > 0);
+          return groups.map(({ title, members }) => (
+            <Fragment key={title}>
+              {groups.length > 1 && <SectionTitle title={title} />}
+              <MenuCard>
+                {members.map((subject) => (
+                  <SubjectRow key={subject.id} subject={subject} />
+                ))}
+              </MenuCard>
+            </Fragment>
+          ));
+        }}
       </Awaited>
     </Screen>
   );

@@ -23,7 +23,7 @@ interface Props {
 
 export function BlankBoard({ item: { text, blanks }, typed, marks, onChange, onSubmit }: Props) {
   const { t } = useTranslation();
-  const { dark, fontScale, space } = useTheme();
+  const { dark, fontScale, letterWidthScale, space } = useTheme();
   const styles = useStyles();
   const tiles = useTileStyles();
   const inputs = useRef<(TextInput | null)[]>([]);
@@ -37,7 +37,7 @@ export function BlankBoard({ item: { text, blanks }, typed, marks, onChange, onS
       EMPTY_WIDTH[readNumber(blanks[index]?.accepted[0] ?? '') ? 'number' : 'word'],
     );
     const size = {
-      width: letters * LETTER_EM * styles.input.fontSize * fontScale + space.xxl,
+      width: letters * LETTER_EM * styles.input.fontSize * fontScale * letterWidthScale + space.xxl,
     };
     return (
       <View style={styles.blank}>

@@ -3,7 +3,7 @@ import { plainText, type ExerciseItem } from '@pupitre/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAssets } from '../../hooks/useAssets';
-import { makeStyles } from '../../hooks/useTheme';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { haptics } from '../../utils/haptics';
 import { tableColumns } from '../../utils/tableColumns';
 import { RichText } from '../sheet/RichText';
@@ -27,12 +27,15 @@ interface Props {
 }
 
 export function MatchBoard({ item: { headers, pairs }, dealt, placed, marks, onChange }: Props) {
+  const { stackedLayout } = useTheme();
   const styles = useStyles();
   const labels = pairs.map(([, right]) => right);
   const [chosenSlot, setChosenSlot] = useState(0);
   const waiting = placed[chosenSlot] === null ? chosenSlot : placed.indexOf(null);
   const [left, right] = tableColumns(pairs, useAssets()).map(({ least, ideal }) => ({
-    flex: SIDE.padding + Math.max(least, SIDE.padding, Math.min(ideal / 2, SIDE.longest)),
+    flex: stackedLayout
+      ? undefined
+      : SIDE.padding + Math.max(least, SIDE.padding, Math.min(ideal / 2, SIDE.longest)),
   }));
 
   const fill = (slot: number, tile: number | null) => {
@@ -86,9 +89,9 @@ export function MatchBoard({ item: { headers, pairs }, dealt, placed, marks, onC
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, shadow, space, type, wide }) => ({
+const useStyles = makeStyles(({ colors, radius, shadow, space, stackedLayout, type, wide }) => ({
   board: { gap: space.sm },
-  row: { flexDirection: 'row', paddingHorizontal: space.xs },
+  row: { flexDirection: stackedLayout ? 'column' : 'row', paddingHorizontal: space.xs },
   header: { justifyContent: 'flex-end', paddingHorizontal: space.sm },
   pair: {
     paddingVertical: space.xs,

@@ -1,5 +1,13 @@
 // How one child is doing: this week's days, lessons done, the trend of the scores, and where they are stuck.
-import { scoreTrend, standing, thisWeek, weakLessons, type PlacedLesson, type Profile } from '@pupitre/core';
+import {
+  scoreTrend,
+  standing,
+  thisWeek,
+  weakLessons,
+  type PlacedLesson,
+  type Profile,
+  type Subject,
+} from '@pupitre/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +17,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { useHistoryLoaded, useSummary } from '../../hooks/useStudy';
 import { makeStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
+import { lessonsOf } from '../../utils/lessonsOf';
+import { splitSubjects } from '../../utils/splitSubjects';
 import { Avatar } from '../Avatar';
 import { Awaited } from '../Awaited';
 import { Badge } from '../Badge';
@@ -28,8 +38,8 @@ function Part({ title, trailing, children }: { title: string; trailing?: ReactNo
   return (
     <>
       <Hairline />
-      <View style={styles.row}>
-        <Text variant="label" level={3} style={styles.fill}>
+      <View style={styles.badgeRow}>
+        <Text variant="label" level={3} style={styles.badgeRowText}>
           {title}
         </Text>
         {trailing}
@@ -48,12 +58,19 @@ function Change({ points }: { points: number }) {
   return <Badge tone="accent" icon="trending-down" label={`−${t('family.points', { count })}`} />;
 }
 
-function Report({ profileId, lessons }: { profileId: string; lessons: PlacedLesson[] }) {
+interface ReportProps {
+  profile: Profile;
+  subjects: Subject[];
+  lessons: PlacedLesson[];
+}
+
+function Report({ profile, subjects, lessons }: ReportProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
   const today = useToday();
-  const summary = useSummary(profileId);
+  const summary = useSummary(profile.id);
+  const { enrolled } = splitSubjects(subjects, profile);
   const week = thisWeek(summary, today);
   const count = week.filter(({ worked }) => worked).length;
   const { weeks, change } = scoreTrend(summary, today);
@@ -67,15 +84,15 @@ function Report({ profileId, lessons }: { profileId: string; lessons: PlacedLess
         <WeekDots week={week} />
       </Part>
       <Hairline />
-      <LessonsDoneBar standing={standing(summary, lessons)} />
+      <LessonsDoneBar standing={standing(summary, enrolled.flatMap(lessonsOf))} />
       <Part title={t('family.trend')} trailing={change !== null && <Change points={change} />}>
         <TrendChart weeks={weeks} />
       </Part>
       <Part title={t('family.stuck')}>
         {stuck.length === 0 && <Text color="muted">{t('family.notStuck')}</Text>}
         {stuck.map(({ lesson, source, pct }) => (
-          <View key={lesson.id} style={styles.row}>
-            <View style={styles.fill}>
+          <View key={lesson.id} style={styles.badgeRow}>
+            <View style={styles.badgeRowText}>
               <Text color="ink">{lesson.title}</Text>
               <Text variant="caption">{`${lesson.subjectName} · ${t(`progress.${source}`)}`}</Text>
             </View>
@@ -87,7 +104,8 @@ function Report({ profileId, lessons }: { profileId: string; lessons: PlacedLess
   );
 }
 
-export function ChildCard({ profile: { id, name, grade, avatarColor } }: { profile: Profile }) {
+export function ChildCard({ profile }: { profile: Profile }) {
+  const { id, name, grade, avatarColor } = profile;
   const { t } = useTranslation();
   const styles = useStyles();
   const catalogue = useCatalogue(grade);
@@ -105,7 +123,9 @@ export function ChildCard({ profile: { id, name, grade, avatarColor } }: { profi
         </View>
       </View>
       {historyLoaded ? (
-        <Awaited resource={catalogue}>{({ lessons }) => <Report profileId={id} lessons={lessons} />}</Awaited>
+        <Awaited resource={catalogue}>
+          {({ subjects, lessons }) => <Report profile={profile} subjects={subjects} lessons={lessons} />}
+        </Awaited>
       ) : online ? (
         <LoadingState />
       ) : (
@@ -115,9 +135,11 @@ export function ChildCard({ profile: { id, name, grade, avatarColor } }: { profi
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ space, stackedLayout }) => ({
   card: { flexGrow: 1 },
   inside: { gap: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  badgeRow: stackedLayout ? { gap: space.xs } : { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  badgeRowText: { flex: stackedLayout ? undefined : 1 },
   fill: { flex: 1 },
 }));

@@ -1,10 +1,12 @@
 // The days left before the next paper of the brevet or the bac, over how much of the year is done.
-import { standing, type Countdown, type Lesson } from '@pupitre/core';
+import { listPlans, standing, type Countdown, type Lesson } from '@pupitre/core';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useSummary } from '../../hooks/useStudy';
-import { makeStyles } from '../../hooks/useTheme';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { LessonsDoneBar } from '../progress/LessonsDoneBar';
@@ -13,15 +15,20 @@ import { Text } from '../Text';
 export function CountdownCard({
   countdown: { exam, paper, days },
   lessons,
+  today,
 }: {
   countdown: Countdown;
   lessons: Lesson[];
+  today: number;
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { stackedLayout } = useTheme();
+  const navigation = useNavigation();
   const format = useFormat();
   const summary = useSummary();
   const name = t(`home.${paper.date === exam.date ? exam.id : 'nextPaper'}`);
+  const offersPlan = days > 0 && listPlans(summary, today).length === 0;
   return (
     <Card testID="countdown">
       <View style={styles.top}>
@@ -31,9 +38,17 @@ export function CountdownCard({
           </Text>
           <Text variant="caption">{`${paper.title} · ${format.day(paper.date)}`}</Text>
         </View>
-        <IconTile icon="calendar-outline" />
+        {!stackedLayout && <IconTile icon="calendar-outline" />}
       </View>
       <LessonsDoneBar standing={standing(summary, lessons)} />
+      {offersPlan && (
+        <Button
+          compact
+          variant="text"
+          label={t('home.planRevision')}
+          onPress={() => navigation.navigate('PlanForm')}
+        />
+      )}
     </Card>
   );
 }

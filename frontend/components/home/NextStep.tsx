@@ -15,7 +15,7 @@ import { Emblem } from '../Wordmark';
 
 export function NextStep({ lessons }: { lessons: PlacedLesson[] }) {
   const { t } = useTranslation();
-  const { size } = useTheme();
+  const { size, stackedLayout } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const lesson = lastOpenedLesson(useSummary(), lessons);
@@ -55,7 +55,7 @@ export function NextStep({ lessons }: { lessons: PlacedLesson[] }) {
     );
   return (
     <Card featured contentStyle={styles.invitation}>
-      <Emblem size={size.row} />
+      {!stackedLayout && <Emblem size={size.row} />}
       <View style={styles.words}>
         <Text variant="heading" level={2}>
           {t('home.empty')}

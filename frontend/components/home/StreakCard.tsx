@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDueQuestions, usePracticeDraft } from '../../hooks/usePractice';
 import { useSummary } from '../../hooks/useStudy';
-import { makeStyles } from '../../hooks/useTheme';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
@@ -45,6 +45,7 @@ function DailyReview({ reviewed }: { reviewed: number }) {
 export function StreakCard({ today }: { today: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { stackedLayout } = useTheme();
   const summary = useSummary();
   if (Object.keys(summary.days).length === 0) return null;
 
@@ -55,7 +56,12 @@ export function StreakCard({ today }: { today: number }) {
     <Card testID="streak">
       <View style={styles.top}>
         <View style={styles.title}>
-          <IconTile icon={workedToday ? 'flame' : 'flame-outline'} tone={count > 0 ? 'accent' : 'neutral'} />
+          {!stackedLayout && (
+            <IconTile
+              icon={workedToday ? 'flame' : 'flame-outline'}
+              tone={count > 0 ? 'accent' : 'neutral'}
+            />
+          )}
           <View style={styles.words}>
             <Text variant="heading" level={2}>
               {count > 0 ? t('streak.days', { count }) : t('streak.none')}

@@ -1,32 +1,29 @@
-// The grade's subjects as a grid of shortcuts.
+// Subjects as a titled grid of shortcuts.
 import type { Subject } from '@pupitre/core';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { subjectLook } from '../../constants/subjects';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { Card } from '../Card';
 import { Grid } from '../Grid';
 import { IconTile } from '../IconTile';
 import { SectionTitle } from '../SectionTitle';
-import { NoSubjects } from '../subjects/NoSubjects';
 import { Text } from '../Text';
 
-export function SubjectShortcuts({ subjects }: { subjects: Subject[] }) {
-  const { t } = useTranslation();
-  const { wide, roomyText } = useTheme();
+export function SubjectShortcuts({ title, subjects }: { title: string; subjects: Subject[] }) {
+  const { wide, roomyText, stackedLayout } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  if (subjects.length === 0) return <NoSubjects />;
+  if (subjects.length === 0) return null;
 
   return (
     <>
-      <SectionTitle title={t('home.subjects')} />
+      <SectionTitle title={title} />
       <Grid columns={(wide ? 3 : 2) - (roomyText ? 1 : 0)}>
         {subjects.map(({ id, name }) => (
           <Card
             key={id}
             style={styles.card}
-            contentStyle={[styles.inside, (wide || roomyText) && styles.sideBySide]}
+            contentStyle={[styles.inside, (wide || roomyText) && !stackedLayout && styles.sideBySide]}
             onPress={() => navigation.navigate('ChapterList', { subjectId: id })}
           >
             <IconTile {...subjectLook(id)} />

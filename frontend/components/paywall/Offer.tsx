@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useRestore } from '../../hooks/useRestore';
 import { usePlans } from '../../hooks/useSubscription';
+import { useTheme } from '../../hooks/useTheme';
 import { showBanner } from '../../stores/bannerStore';
 import { haptics } from '../../utils/haptics';
 import { Awaited } from '../Awaited';
@@ -21,6 +22,7 @@ import { PlanCards } from './PlanCards';
 
 export function Offer({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
+  const { stackedLayout } = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -42,11 +44,14 @@ export function Offer({ header }: { header: ReactNode }) {
     if (navigation.isFocused()) goBack();
   };
 
+  const terms = plan && (
+    <Text centered variant="caption">
+      {t('paywall.terms', { count: months, price: format.price(plan.price, plan.currency) })}
+    </Text>
+  );
   const footer = plan && (
     <>
-      <Text centered variant="caption">
-        {t('paywall.terms', { count: months, price: format.price(plan.price, plan.currency) })}
-      </Text>
+      {!stackedLayout && terms}
       <Button label={t('paywall.buy')} loading={buying} onPress={buy} />
     </>
   );
@@ -60,6 +65,7 @@ export function Offer({ header }: { header: ReactNode }) {
       ) : (
         <Note tone="accent" message={t('subscription.noStore')} />
       )}
+      {stackedLayout && terms}
       <Button
         compact
         variant="text"

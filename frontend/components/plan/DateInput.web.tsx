@@ -18,13 +18,13 @@ export function DateInput({ label, invalid, onChange, ...days }: DateInputProps)
 }
 
 const inputStyle = (
-  { colors, tones, fonts, radius, size, space, type, dark }: Theme,
+  { colors, tones, fonts, radius, size, space, type, dark, stackedLayout }: Theme,
   invalid: boolean,
 ): CSSProperties => ({
   boxSizing: 'border-box',
   width: '100%',
   minHeight: size.control,
-  paddingInline: space.lg,
+  paddingInline: stackedLayout ? space.xs : space.lg,
   border: `${size.border}px solid ${invalid ? tones.danger.text : colors.inputBorder}`,
   borderRadius: radius.input,
   backgroundColor: colors.card,

@@ -14,6 +14,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePlanDraft } from '../../hooks/usePlanDraft';
 import { makeStyles } from '../../hooks/useTheme';
+import { splitSubjects } from '../../utils/splitSubjects';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ChoiceCard } from '../ChoiceCard';
@@ -33,21 +34,27 @@ interface Props {
   edited: RevisionPlan | undefined;
 }
 
-export function PlanForm({ profile: { id, grade, specialities }, subjects, exams, edited }: Props) {
+export function PlanForm({ profile, subjects, exams, edited }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const format = useFormat();
   const scroll = useRef<ScrollView>(null);
-  const draft = usePlanDraft(id, subjects, edited);
+  const draft = usePlanDraft(profile.id, subjects, edited);
   const guard = useLeaveGuard(draft.changed);
-  const exam = exams.find((candidate) => candidate.grade === grade && candidate.date >= draft.dates.min);
+  const exam = exams.find(
+    (candidate) => candidate.grade === profile.grade && candidate.date >= draft.dates.min,
+  );
   const forExam = !!exam && draft.date === exam.date && !!draft.title;
 
   const toggleExam = ({ id: name, date }: Exam) => {
-    if (forExam) return draft.change({ title: '', date: draft.dates.min });
-    const taken = subjects.filter((subject) => !subject.speciality || specialities.includes(subject.id));
-    const chosen = draft.chosen.length > 0 ? draft.chosen : chapterIds(taken);
+    if (forExam)
+      return draft.change({
+        title: draft.title === t(`home.${name}`) ? '' : draft.title,
+        date: draft.suggestedDate,
+      });
+    const { enrolled } = splitSubjects(subjects, profile);
+    const chosen = draft.chosen.length > 0 ? draft.chosen : chapterIds(enrolled);
     draft.change({ title: draft.title || t(`home.${name}`), date, chosen });
   };
   const save = () => {
@@ -95,6 +102,9 @@ export function PlanForm({ profile: { id, grade, specialities }, subjects, exams
             invalid={!!draft.problems?.date}
             onChange={(date) => draft.change({ date })}
           />
+          {draft.daysLeft !== null && (
+            <Text variant="caption">{`${format.daysLeft(draft.daysLeft)} · ${format.dayWithYear(draft.date)}`}</Text>
+          )}
           {draft.problems?.date && (
             <Text role="alert" variant="label" color="danger">
               {t('plan.dateInvalid')}
@@ -103,6 +113,7 @@ export function PlanForm({ profile: { id, grade, specialities }, subjects, exams
         </View>
       </Card>
       <ChapterPicker
+        profile={profile}
         subjects={subjects}
         chosen={draft.chosen}
         onChange={(chosen) => draft.change({ chosen })}

@@ -16,7 +16,7 @@ export function StepRow({ step: { lesson, pct, ticked } }: { step: PlanStep<Plac
     <MenuRow
       {...subjectLook(lesson.subjectId)}
       label={lesson.title}
-      caption={ticked ? t('plan.ticked') : reason}
+      caption={`${lesson.subjectName} · ${ticked ? t('plan.ticked') : reason}`}
       chevron={false}
       trailing={
         <Icon

@@ -1,10 +1,11 @@
 // Picks whole subjects, or unfolds one to pick its chapters.
-import type { Subject } from '@pupitre/core';
+import type { Profile, Subject } from '@pupitre/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
 import { haptics } from '../../utils/haptics';
+import { splitSubjects } from '../../utils/splitSubjects';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { MenuCard } from '../MenuCard';
@@ -52,7 +53,11 @@ function CheckRow({ ids, label, caption, nested, chosen, onChange }: RowProps) {
         <Text variant={nested ? 'body' : 'row'} color="ink">
           {label}
         </Text>
-        {!!caption && <Text variant="caption">{caption}</Text>}
+        {!!caption && (
+          <Text variant="caption" style={styles.caption}>
+            {caption}
+          </Text>
+        )}
       </View>
     </Tappable>
   );
@@ -74,12 +79,14 @@ function SubjectRows({ subject, ...choice }: Choice & { subject: Subject }) {
         <View style={styles.fill}>
           <CheckRow ids={ids} label={subject.name} caption={caption} {...choice} />
         </View>
-        <IconButton
-          variant="tinted"
-          icon={open ? 'chevron-up' : 'chevron-down'}
-          label={t(open ? 'picker.fold' : 'picker.unfold', { subject: subject.name })}
-          onPress={() => setOpen(!open)}
-        />
+        <View style={styles.toggle}>
+          <IconButton
+            variant="tinted"
+            icon={open ? 'chevron-up' : 'chevron-down'}
+            label={t(open ? 'picker.fold' : 'picker.unfold', { subject: subject.name })}
+            onPress={() => setOpen(!open)}
+          />
+        </View>
       </View>
       {open &&
         subject.chapters.map(({ id, title }) => (
@@ -89,24 +96,46 @@ function SubjectRows({ subject, ...choice }: Choice & { subject: Subject }) {
   );
 }
 
-export function ChapterPicker({ subjects, ...choice }: Choice & { subjects: Subject[] }) {
+export function ChapterPicker({
+  profile,
+  subjects,
+  ...choice
+}: Choice & { profile: Profile; subjects: Subject[] }) {
   const { t } = useTranslation();
   if (subjects.length === 0) return <NoSubjects />;
+
+  const { enrolled, others, lacksSpecialities, othersTitleKey } = splitSubjects(subjects, profile);
+  const enrolledLabel = t(lacksSpecialities ? 'picker.allCommon' : 'picker.allEnrolled');
+  const renderRows = (subject: Subject) => <SubjectRows key={subject.id} subject={subject} {...choice} />;
   return (
     <>
       <SectionTitle title={t('picker.title')} />
       <MenuCard>
-        {subjects.length > 1 && <CheckRow ids={chapterIds(subjects)} label={t('picker.all')} {...choice} />}
-        {subjects.map((subject) => (
-          <SubjectRows key={subject.id} subject={subject} {...choice} />
-        ))}
+        {enrolled.length > 1 && (
+          <CheckRow
+            ids={chapterIds(enrolled)}
+            label={others.length > 0 ? enrolledLabel : t('picker.all')}
+            {...choice}
+          />
+        )}
+        {enrolled.map(renderRows)}
       </MenuCard>
+      {others.length > 0 && (
+        <>
+          <SectionTitle title={t(othersTitleKey)} />
+          <MenuCard>{others.map(renderRows)}</MenuCard>
+        </>
+      )}
     </>
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
-  subject: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+const useStyles = makeStyles(({ size, space, stackedLayout }) => ({
+  subject: { flexDirection: 'row', alignItems: 'center' },
+  // Stacked, the button sits beside the short caption and leaves the full width to the name.
+  toggle: stackedLayout
+    ? { position: 'absolute', right: space.xs, bottom: space.xs }
+    : { paddingRight: space.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -117,5 +146,6 @@ const useStyles = makeStyles(({ size, space }) => ({
     outlineOffset: -size.focusRing,
   },
   nested: { minHeight: size.target, paddingLeft: space.xxxl },
+  caption: { paddingRight: stackedLayout ? space.xxxl : 0 },
   fill: { flex: 1 },
 }));

@@ -1,9 +1,11 @@
 // The lessons that cost points in a mock exam.
-import { lessonsToRevisit, type PracticeRun } from '@pupitre/core';
+import { lessonsToRevisit, MAX_WEAK_LESSONS, type PracticeRun } from '@pupitre/core';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { subjectLook } from '../../constants/subjects';
 import { useCatalogue } from '../../hooks/useContent';
+import { Button } from '../Button';
 import { MenuCard } from '../MenuCard';
 import { MenuRow } from '../MenuRow';
 import { SectionTitle } from '../SectionTitle';
@@ -12,6 +14,7 @@ export function LessonsToRevisit({ run }: { run: PracticeRun }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const programme = useCatalogue().data?.lessons;
+  const [expanded, setExpanded] = useState(false);
   const rows = lessonsToRevisit(run).flatMap(({ lessonId, missed, asked }) => {
     const lesson = programme?.find(({ id }) => id === lessonId);
     if (!lesson) return [];
@@ -29,7 +32,17 @@ export function LessonsToRevisit({ run }: { run: PracticeRun }) {
   return (
     <>
       <SectionTitle title={t('mock.revisit')} />
-      <MenuCard testID="lessons-to-revisit">{rows}</MenuCard>
+      <MenuCard testID="lessons-to-revisit">
+        {expanded ? rows : rows.slice(0, MAX_WEAK_LESSONS)}
+        {rows.length > MAX_WEAK_LESSONS && (
+          <Button
+            compact
+            variant="text"
+            label={expanded ? t('progress.fewer') : t('progress.all', { total: rows.length })}
+            onPress={() => setExpanded(!expanded)}
+          />
+        )}
+      </MenuCard>
     </>
   );
 }

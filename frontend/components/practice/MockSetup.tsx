@@ -1,5 +1,5 @@
 // Sets a mock exam up: its chapters and its length, over the pupil's latest marks.
-import { MOCK_EXAM_SIZE, mockSeconds, type Subject } from '@pupitre/core';
+import { MOCK_EXAM_SIZE, mockSeconds, type Profile, type Subject } from '@pupitre/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { SwitchRow } from '../SwitchRow';
 import { ChapterPicker } from './ChapterPicker';
 import { PastMocks } from './PastMocks';
 
-export function MockSetup({ profileId, subjects }: { profileId: string; subjects: Subject[] }) {
+export function MockSetup({ profile, subjects }: { profile: Profile; subjects: Subject[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { practice, practiceQuestions } = useDevice();
@@ -42,7 +42,7 @@ export function MockSetup({ profileId, subjects }: { profileId: string; subjects
     if (!data) return setProblem(status === 'offline' ? 'mock.offline' : 'failures.other');
     // No clock starts for a pupil who left while the questions were coming.
     if (!navigation.isFocused()) return;
-    practice.start('mock', profileId, data, mockSeconds(data.length, extraTime));
+    practice.start('mock', profile.id, data, mockSeconds(data.length, extraTime));
     navigation.navigate('MockPaper');
   };
 
@@ -70,7 +70,7 @@ export function MockSetup({ profileId, subjects }: { profileId: string; subjects
           onChange={setExtraTime}
         />
       </MenuCard>
-      <ChapterPicker subjects={subjects} chosen={chosen} onChange={choose} />
+      <ChapterPicker profile={profile} subjects={subjects} chosen={chosen} onChange={choose} />
       <PastMocks />
     </Screen>
   );

@@ -50,16 +50,16 @@ export function LessonList({ title, tone, rows, onOpen }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ size, space, stackedLayout }) => ({
   list: { paddingBottom: space.sm },
   title: { paddingHorizontal: space.lg, paddingTop: space.md },
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+    flexDirection: stackedLayout ? 'column' : 'row',
+    alignItems: stackedLayout ? 'stretch' : 'center',
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     outlineOffset: -size.focusRing,
   },
-  words: { flex: 1 },
+  words: { flex: stackedLayout ? undefined : 1 },
 }));

@@ -13,7 +13,7 @@ export function ButtonRow({ children, ref }: { children: ReactNode; ref?: Ref<Vi
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
-  row: { flexDirection: 'row', gap: space.between },
-  cell: { flex: 1 },
+const useStyles = makeStyles(({ space, stackedLayout }) => ({
+  row: { flexDirection: stackedLayout ? 'column' : 'row', gap: space.between },
+  cell: { flex: stackedLayout ? undefined : 1 },
 }));

@@ -1,6 +1,6 @@
 // The corrections of an attempt or a practice run, from the pool versions that the pupil saw; or the way to unlock them.
-import type { QuizAttempt } from '@pupitre/core';
-import { useDeferredValue } from 'react';
+import { isRight, type QuizAttempt } from '@pupitre/core';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePool } from '../../hooks/useContent';
 import { useAccess, usePaidAccess } from '../../hooks/useSubscription';
@@ -8,11 +8,15 @@ import type { AskedQuestion } from '../../types/question';
 import type { Resource } from '../../types/resource';
 import { askedQuestions } from '../../utils/askedQuestions';
 import { Unready } from '../lesson/Unready';
+import { MenuCard } from '../MenuCard';
 import { Note } from '../Note';
 import { SectionTitle } from '../SectionTitle';
 import { LoadingState } from '../StateView';
+import { SwitchRow } from '../SwitchRow';
 import { Correction } from './Correction';
 import { LockedCorrections } from './LockedCorrections';
+
+const isMissed = ({ question, answer }: AskedQuestion) => !isRight(question, answer);
 
 export function CorrectionList({ questions }: { questions: Resource<AskedQuestion[]> }) {
   const { t } = useTranslation();
@@ -20,19 +24,32 @@ export function CorrectionList({ questions }: { questions: Resource<AskedQuestio
   const checking = usePaidAccess() === 'checking';
   // The score is painted first.
   const painted = useDeferredValue(true, false);
+  const [missedOnly, setMissedOnly] = useState(false);
 
   if (!premium) return <LockedCorrections message={t('results.locked')} />;
   if (checking || !painted) return <LoadingState />;
   if (!questions.data) return <Unready resource={questions} />;
+  const hasMixedResults = questions.data.some(isMissed) && !questions.data.every(isMissed);
   return (
     <>
       <SectionTitle title={t('results.corrections')} />
       {questions.data.some(({ pool }) => !pool.explained) && (
         <Note icon="cloud-download-outline" message={t('results.explanationsPending')} />
       )}
-      {questions.data.map((asked, index) => (
-        <Correction key={index} asked={asked} number={index + 1} />
-      ))}
+      {hasMixedResults && (
+        <MenuCard>
+          <SwitchRow
+            icon="funnel-outline"
+            label={t('results.missedOnly')}
+            value={missedOnly}
+            onChange={setMissedOnly}
+          />
+        </MenuCard>
+      )}
+      {questions.data.map(
+        (asked, index) =>
+          (!missedOnly || isMissed(asked)) && <Correction key={index} asked={asked} number={index + 1} />,
+      )}
     </>
   );
 }
@@ -41,6 +58,7 @@ export function Corrections({ attempt }: { attempt: QuizAttempt }) {
   const pool = usePool(attempt.lessonId, attempt.poolVersion);
   return (
     <CorrectionList
+      key={attempt.id}
       questions={pool.status === 'ready' ? { ...pool, data: askedQuestions(attempt, pool.data) } : pool}
     />
   );

@@ -29,5 +29,5 @@ export function StepBar({ label, value, max, tally = `${value}/${max}` }: Props)
 
 const useStyles = makeStyles(({ space }) => ({
   bar: { gap: space.xs, paddingBottom: space.xs },
-  labels: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
 }));

@@ -11,12 +11,12 @@ import { SideScroll } from './SideScroll';
 const CENTRED_EM = 4.5;
 
 export function TableBlock({ rows }: { rows: string[][] }) {
-  const { fontScale, space, wide } = useTheme();
+  const { fontScale, letterWidthScale, space, wide } = useTheme();
   // Fractions are set in small digits, which a phone's smaller table text would make unreadable.
   const styles = useStyles(wide || rows.flat().some((cell) => cell.includes('\\frac')));
   const assets = useAssets();
   const columns = useMemo(() => tableColumns(rows, assets), [rows, assets]);
-  const em = styles.text.fontSize * fontScale;
+  const em = styles.text.fontSize * fontScale * letterWidthScale;
   const sizes = columns.map(({ least, ideal }) => ({
     width: Math.ceil(least * em) + space.md,
     flexGrow: 1 + Math.max(0, ideal - least),

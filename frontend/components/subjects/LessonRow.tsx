@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { makeStyles } from '../../hooks/useTheme';
+import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -31,6 +31,13 @@ export const LessonRow = memo(function LessonRow({ lesson, studied, premium, off
   const styles = useStyles();
   const format = useFormat();
   const navigation = useNavigation();
+  const { stackedLayout } = useTheme();
+  const scoreBadge = studied?.quiz && (
+    <Badge
+      tone={weakness(studied)?.source === 'quiz' ? 'accent' : 'neutral'}
+      label={format.percent(studied.quiz.bestPct)}
+    />
+  );
 
   return (
     <Tappable
@@ -50,12 +57,7 @@ export const LessonRow = memo(function LessonRow({ lesson, studied, premium, off
             const locked = paid && !premium;
             return (
               <View key={key} style={[styles.part, locked && styles.locked]}>
-                <Icon
-                  name={icon}
-                  size="small"
-
-                  label={t(`chapters.parts.${key}`)}
-                />
+                <Icon name={icon} size="small" label={t(`chapters.parts.${key}`)} />
                 {locked && <Icon name="lock-closed" size="tiny" color="neutral" label={t('common.locked')} />}
               </View>
             );
@@ -66,15 +68,9 @@ export const LessonRow = memo(function LessonRow({ lesson, studied, premium, off
             </View>
           )}
         </View>
+        {stackedLayout && scoreBadge}
       </View>
-      {studied?.quiz ? (
-        <Badge
-          tone={weakness(studied)?.source === 'quiz' ? 'accent' : 'neutral'}
-          label={format.percent(studied.quiz.bestPct)}
-        />
-      ) : (
-        <Icon name="chevron-forward" size="small" />
-      )}
+      {!stackedLayout && (scoreBadge ?? <Icon name="chevron-forward" size="small" />)}
     </Tappable>
   );
 });

@@ -1,0 +1,2 @@
+// Phones apply the system's font scale natively, so the theme adds none.
+export const BROWSER_FONT_SCALE = 1;
