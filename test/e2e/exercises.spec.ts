@@ -41,9 +41,11 @@ const WAYS = {
     async move(page: Page, tile: Locator, place: number) {
       const [start, ...path] = await dragPath(tile, steps(page).nth(place));
       const screen = await page.context().newCDPSession(page);
-      await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+      // Backdated, so that the touch ends at zero velocity: Chromium suppresses the tap that follows a fling.
+      const timestamp = Date.now() / 1000 - 0.2;
+      await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start], timestamp });
       for (const point of path)
-        await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+        await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point], timestamp });
       await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     },
   },

@@ -7,6 +7,7 @@ import {
   LESSON,
   LESSON_ID,
   LESSON_TITLE,
+  pressByKeyboard,
   subscribe,
 } from './support/lesson';
 
@@ -100,6 +101,13 @@ test('acceptance check 7: a premium pupil who scores 40 % finds the lesson under
   await expect(page).toHaveURL(/exercices/);
 });
 
+test('the corrections can be filtered to the missed questions', async ({ page, asPupil }) => {
+  const { pool } = await startQuiz(page, asPupil, { premium: true });
+  await takeQuiz(page, pool, 8);
+  await page.getByRole('switch', { name: 'Only my mistakes' }).click();
+  await expect(page.getByTestId(/^correction-/)).toHaveText([/^Question 9/, /^Question 10/]);
+});
+
 test('acceptance check 8: 3.45 is right for 3.5 with a tolerance of 0.1', async ({ page, asPupil }) => {
   const { family, profile } = await startQuiz(page, asPupil, { premium: true, inOrder: true });
   await skipTo(page, 9);
@@ -141,7 +149,7 @@ test('leaving keeps the questions, the order of the choices and the answers', as
   await startQuiz(page, asPupil, { inOrder: true });
   await skipTo(page, 8);
   await expect(page.getByText('Several answers expected')).toBeVisible();
-  for (const key of ['Tab', 'Space', 'Tab', 'Space']) await page.keyboard.press(key);
+  for (const name of ['36', '50']) await pressByKeyboard(page.getByRole('checkbox', { name }), 'Space');
   await expectAccessible(page);
   await advance(page);
   await button(page, 'Close').click();

@@ -1,6 +1,6 @@
 // The lesson that the study journeys use, and the steps that they share.
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { findAxeViolations } from './accessibility';
 
 export const LESSON_ID = '4e-mathematiques-pythagore';
 export const LESSON_TITLE = 'La racine carrée, le théorème de Pythagore et sa réciproque';
@@ -18,9 +18,7 @@ export async function subscribe(page: Page) {
 
 /** Polls, since colours are not final while a step fades in. */
 export async function expectAccessible(page: Page) {
-  const faults = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-  await expect.poll(faults, { timeout: 30_000 }).toEqual([]);
+  await expect.poll(() => findAxeViolations(page), { timeout: 30_000 }).toEqual([]);
 }
 
 export async function pressByKeyboard(target: Locator, key = 'Enter') {

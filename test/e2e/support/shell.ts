@@ -10,9 +10,12 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name })
 export const row = (page: Page, start: string) => page.getByRole('button', { name: new RegExp(`^${start}`) });
 
 /** Submits the lesson's quiz with no answer, which makes it a weak lesson. */
-export async function failQuiz(family: Awaited<ReturnType<typeof createFamily>>, profileId: string) {
+export async function failQuiz(
+  family: Awaited<ReturnType<typeof createFamily>>,
+  profileId: string,
+  submittedAt = new Date(),
+) {
   const { version, questions } = (await family.get(`/questions?poolId=${LESSON_ID}`)).body;
-  const now = new Date().toISOString();
   const { status, body } = await family.post('/attempts', {
     id: randomUUID(),
     profileId,
@@ -20,8 +23,8 @@ export async function failQuiz(family: Awaited<ReturnType<typeof createFamily>>,
     poolVersion: version,
     questionIds: questions.slice(0, 10).map(({ id }) => id),
     answers: {},
-    startedAt: now,
-    finishedAt: now,
+    startedAt: submittedAt,
+    finishedAt: submittedAt,
     state: 'submitted',
   });
   expect(status).toBe(200);
