@@ -127,3 +127,9 @@ it('gives the same summary whatever the order in which the history arrives', () 
   });
   fc.assert(property, { seed: 2027 });
 });
+
+it('keeps the same last draw in either fold order when two attempts have the same startedAt', () => {
+  const first = { ...attempt('a', 0, { state: 'inProgress' }), questionIds: ['q1'] };
+  const second = { ...first, questionIds: ['q2'] };
+  expect(fold({ attempts: [first, second] })).toEqual(fold({ attempts: [second, first] }));
+});

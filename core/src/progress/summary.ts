@@ -83,10 +83,16 @@ function addToDay(
   };
 }
 
+/** Two devices with late clocks stamp the same `startedAt`. The question ids break that tie in any fold order. */
+function isLaterDraw({ startedAt, questionIds }: QuizAttempt, lastDraw: LessonSummary['lastDraw']): boolean {
+  if (startedAt === lastDraw?.startedAt) return questionIds.join() > lastDraw.questionIds.join();
+  return isAfter(startedAt, lastDraw?.startedAt);
+}
+
 function addAttempt(summary: StudySummary, attempt: QuizAttempt): void {
   const { lessonId, startedAt, questionIds } = attempt;
   const known = summary.lessons[lessonId] ?? {};
-  if (isAfter(startedAt, known.lastDraw?.startedAt))
+  if (isLaterDraw(attempt, known.lastDraw))
     changeLesson(summary, lessonId, { lastDraw: { startedAt, questionIds } });
   if (attempt.state !== 'submitted') return;
 
