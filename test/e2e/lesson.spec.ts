@@ -1,6 +1,9 @@
 import { expect, test } from './support/fixtures';
 import { button, heading, LESSON, LESSON_ID, subscribe } from './support/lesson';
 
+// Requests that go through a service worker cannot be intercepted.
+test.use({ serviceWorkers: 'block' });
+
 const REVISION_HEADING = 'Rédiger sans perdre de points';
 
 test('acceptance check 2: a free pupil reads the course sheet, with its table and key-point box', async ({

@@ -20,8 +20,6 @@ async function keepLesson(page: Page) {
 }
 
 async function submitBlankQuiz(page: Page) {
-  // Chromium throttles animation frames in a background tab, and every click waits for two.
-  await page.bringToFront();
   await page.goto(`/quiz/${LESSON_ID}`);
   for (let number = 1; number <= 10; number++) {
     await expect(page.getByText(`Question ${number} of 10`)).toBeVisible();

@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { button, expectAccessible, heading, LESSON, LESSON_TITLE } from './support/lesson';
 
+// Requests that go through a service worker cannot be intercepted.
+test.use({ serviceWorkers: 'block' });
+
 const VIDEO_ROUTE = '**/lessons/*/video';
 const picture = (page: Page) => page.locator('video');
 const timeOf = (page: Page) => picture(page).evaluate((video: HTMLVideoElement) => video.currentTime);
