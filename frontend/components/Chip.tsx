@@ -1,9 +1,9 @@
 // A short option that turns blue when chosen, and the labelled group that holds several.
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { makeStyles } from '../hooks/useTheme';
 import { haptics } from '../utils/haptics';
+import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -12,7 +12,7 @@ interface Props {
   label: string;
   onPress: () => void;
   selected?: boolean;
-  role?: 'radio' | 'checkbox' | 'button';
+  role?: 'radio' | 'checkbox';
   disabled?: boolean;
 }
 
@@ -22,7 +22,7 @@ export function Chip({ label, onPress, selected = false, role = 'radio', disable
   return (
     <Tappable
       role={role}
-      aria-checked={role === 'button' ? undefined : selected}
+      aria-checked={selected}
       disabled={disabled}
       onPress={() => {
         haptics.select();
@@ -48,7 +48,6 @@ interface GroupProps {
 
 export function ChipGroup({ label, hint, error, role = 'radiogroup', children }: GroupProps) {
   const styles = useStyles();
-  useAnnouncement(error);
   return (
     <View style={styles.group}>
       <Text variant="row">{label}</Text>
@@ -56,11 +55,7 @@ export function ChipGroup({ label, hint, error, role = 'radiogroup', children }:
       <View role={role} aria-label={label} style={styles.chips}>
         {children}
       </View>
-      {!!error && (
-        <Text role="alert" variant="label" color="danger">
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
     </View>
   );
 }

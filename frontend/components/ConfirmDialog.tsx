@@ -2,9 +2,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Dialog } from 'react-native-paper';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { makeStyles } from '../hooks/useTheme';
 import { Button } from './Button';
+import { ErrorText } from './ErrorText';
 import { Modal } from './Modal';
 import { Text } from './Text';
 
@@ -15,6 +15,7 @@ interface Props {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** The confirmed action is running, and can no longer be cancelled. */
   busy?: boolean;
   /** Why the confirmed action failed. */
   error?: string;
@@ -36,10 +37,9 @@ export function ConfirmDialog({
 }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  useAnnouncement(error);
   if (!visible) return null;
   return (
-    <Modal transparent aria-label={title} onRequestClose={onCancel}>
+    <Modal transparent aria-label={title} onRequestClose={() => busy || onCancel()}>
       <Dialog visible dismissable={false} style={styles.dialog}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -50,12 +50,13 @@ export function ConfirmDialog({
             {title}
           </Text>
           <Text style={styles.message}>{message}</Text>
-          {!!error && (
-            <Text role="alert" variant="label" color="danger">
-              {error}
-            </Text>
-          )}
-          <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+          {!!error && <ErrorText message={error} />}
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            disabled={busy}
+            onPress={onCancel}
+          />
           <Button
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}

@@ -2,8 +2,8 @@
 import type { Ref } from 'react';
 import { useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { makeStyles, useTheme } from '../hooks/useTheme';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -20,7 +20,6 @@ export function TextField({ label, counter, hint, error, suffix, style, onFocus,
   const { colors, dark } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.line}>
@@ -52,13 +51,7 @@ export function TextField({ label, counter, hint, error, suffix, style, onFocus,
         />
         {!!suffix && <Text variant="row">{suffix}</Text>}
       </View>
-      {error ? (
-        <Text role="alert" variant="label" color="danger">
-          {error}
-        </Text>
-      ) : (
-        !!hint && <Text variant="caption">{hint}</Text>
-      )}
+      {error ? <ErrorText message={error} /> : !!hint && <Text variant="caption">{hint}</Text>}
     </View>
   );
 }

@@ -5,6 +5,8 @@ import { useCallback } from 'react';
 export function useGoBack(): () => void {
   const navigation = useNavigation();
   return useCallback(() => {
+    // `goBack` pops the top of the stack, so a late reply or a second tap would close another screen.
+    if (!navigation.isFocused()) return;
     if (navigation.canGoBack()) navigation.goBack();
     else
       navigation.dispatch(({ routeNames }) =>

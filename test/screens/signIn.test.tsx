@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import {
+  advanceTime,
   buildRedirectUrl,
+  delayResponses,
   emitNativeEvent,
   launchApp,
   launchAsPupil,
@@ -54,12 +56,23 @@ describe('Welcome', () => {
   });
 });
 
+const SLOW_RESPONSE_MS = 8000;
+
 describe('Profile picker', () => {
   it('opens Home for the selected pupil', async () => {
     await launchSignedIn();
     await user.press(await screen.findByText('Tom'));
     expect(await screen.findByText('Bonjour, Tom !')).toBeOnTheScreen();
     expect(screen.getByText('Classe de 6e')).toBeOnTheScreen();
+  });
+
+  it('disables Cancel once the deletion has been sent', async () => {
+    const { api } = await launchSignedIn();
+    await pressButton('Options pour Tom');
+    await pressButton('Supprimer le profil');
+    delayResponses(api, SLOW_RESPONSE_MS);
+    await pressButton('Supprimer');
+    expect(screen.getByRole('button', { name: 'Annuler' })).toBeDisabled();
   });
 
   it('deletes a profile after confirmation', async () => {
@@ -90,6 +103,20 @@ describe('Profile form', () => {
     await pressButton('Enregistrer');
     expect(screen.getByText('Écris un prénom.')).toBeOnTheScreen();
     expect(screen.getByText('Choisis une classe.')).toBeOnTheScreen();
+  });
+
+  it('keeps the current screen open when a save completes after the form was left', async () => {
+    const { api } = await launchAsPupil({ url: 'pupitre://compte' });
+    await pressButton('Modifier le profil');
+    await user.paste(await screen.findByLabelText('Prénom'), 'Léna');
+    delayResponses(api, SLOW_RESPONSE_MS);
+    await pressButton('Enregistrer');
+    await pressButton('Retour');
+    await pressButton('Quitter');
+    await pressButton('Confort de lecture');
+    await advanceTime(SLOW_RESPONSE_MS);
+    expect(api.family().profiles[0].name).toBe('Léna');
+    expect(screen.getByTestId('comfort-sample')).toBeOnTheScreen();
   });
 
   it('asks before discarding a typed name', async () => {

@@ -1,6 +1,5 @@
 // The benefits, the four plans and the button that buys one. A purchase that does not go through leaves the paywall.
 import type { PlanMonths } from '@pupitre/core';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusy } from '../../hooks/useBusy';
@@ -24,7 +23,6 @@ export function Offer({ header }: { header: ReactNode }) {
   const { t } = useTranslation();
   const { stackedLayout } = useTheme();
   const format = useFormat();
-  const navigation = useNavigation();
   const goBack = useGoBack();
   const { subscription } = useDevice();
   const plans = usePlans();
@@ -41,7 +39,7 @@ export function Offer({ header }: { header: ReactNode }) {
       t(`subscription.${result}`),
       result === 'cancelled' || result === 'pending' ? 'primary' : 'danger',
     );
-    if (navigation.isFocused()) goBack();
+    goBack();
   };
 
   const terms = plan && (

@@ -14,14 +14,16 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePlanDraft } from '../../hooks/usePlanDraft';
 import { makeStyles } from '../../hooks/useTheme';
+import { listChapterIds } from '../../utils/chapterIds';
 import { splitSubjects } from '../../utils/splitSubjects';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ChoiceCard } from '../ChoiceCard';
 import { DetailHeader } from '../DetailHeader';
+import { ErrorText } from '../ErrorText';
 import { LeaveDialog } from '../LeaveDialog';
 import { Note } from '../Note';
-import { chapterIds, ChapterPicker } from '../practice/ChapterPicker';
+import { ChapterPicker } from '../practice/ChapterPicker';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { TextField } from '../TextField';
@@ -54,7 +56,7 @@ export function PlanForm({ profile, subjects, exams, edited }: Props) {
         date: draft.suggestedDate,
       });
     const { enrolled } = splitSubjects(subjects, profile);
-    const chosen = draft.chosen.length > 0 ? draft.chosen : chapterIds(enrolled);
+    const chosen = draft.chosen.length > 0 ? draft.chosen : listChapterIds(enrolled);
     draft.change({ title: draft.title || t(`home.${name}`), date, chosen });
   };
   const save = () => {
@@ -105,11 +107,7 @@ export function PlanForm({ profile, subjects, exams, edited }: Props) {
           {draft.daysLeft !== null && (
             <Text variant="caption">{`${format.daysLeft(draft.daysLeft)} · ${format.dayWithYear(draft.date)}`}</Text>
           )}
-          {draft.problems?.date && (
-            <Text role="alert" variant="label" color="danger">
-              {t('plan.dateInvalid')}
-            </Text>
-          )}
+          {draft.problems?.date && <ErrorText message={t('plan.dateInvalid')} />}
         </View>
       </Card>
       <ChapterPicker

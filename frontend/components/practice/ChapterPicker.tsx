@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../hooks/useTheme';
+import { listChapterIds } from '../../utils/chapterIds';
 import { haptics } from '../../utils/haptics';
 import { splitSubjects } from '../../utils/splitSubjects';
 import { Icon } from '../Icon';
@@ -21,9 +22,6 @@ interface Choice {
 }
 
 const MARKS = { true: 'checkbox', mixed: 'remove-circle', false: 'square-outline' } as const;
-
-export const chapterIds = (subjects: readonly Subject[]): string[] =>
-  subjects.flatMap(({ chapters }) => chapters.map(({ id }) => id));
 
 interface RowProps extends Choice {
   ids: string[];
@@ -66,7 +64,7 @@ function CheckRow({ ids, label, caption, nested, chosen, onChange }: RowProps) {
 function SubjectRows({ subject, ...choice }: Choice & { subject: Subject }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const ids = chapterIds([subject]);
+  const ids = listChapterIds([subject]);
   const count = ids.filter((id) => choice.chosen.includes(id)).length;
   const partly = count > 0 && count < ids.length;
   const [open, setOpen] = useState(partly);
@@ -113,7 +111,7 @@ export function ChapterPicker({
       <MenuCard>
         {enrolled.length > 1 && (
           <CheckRow
-            ids={chapterIds(enrolled)}
+            ids={listChapterIds(enrolled)}
             label={others.length > 0 ? enrolledLabel : t('picker.all')}
             {...choice}
           />

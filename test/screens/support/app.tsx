@@ -44,6 +44,14 @@ export async function launchApp({ api = createMemoryApi(), billing, url = null, 
   return { api, network };
 }
 
+export function delayResponses(api, delayMs) {
+  const { adapter } = api;
+  api.adapter = async (request) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return adapter(request);
+  };
+}
+
 export function restartApp(options) {
   screen.unmount();
   return launchApp(options);
