@@ -47,6 +47,8 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
   const typing = useKeyboardOpen();
   const scroll = useRef<ScrollView>(null);
   const buttons = useRef<View>(null);
+  // In the stacked layout the header scrolls with the content, and offsets the step by its height.
+  const stepTop = useRef(0);
   const labels = exerciseSolution(item);
   const [dealt] = useState(() => dealTiles(labels, Math.random));
   const [order, setOrder] = useState(dealt);
@@ -77,7 +79,7 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
 
   const reveal = (solutionTop: number) =>
     scroll.current?.scrollTo({
-      y: Math.max(0, solutionTop - window.height * BOARD_IN_VIEW),
+      y: Math.max(0, stepTop.current + solutionTop - window.height * BOARD_IN_VIEW),
       animated: !reducedMotion,
     });
 
@@ -99,7 +101,12 @@ export function ExerciseStep({ header, set, item, streak, onChecked, onNext }: P
 
   return (
     <Screen header={!typing && header} footer={footer} scrollRef={scroll}>
-      <Step label={kind}>
+      <Step
+        label={kind}
+        onLayout={({ nativeEvent }) => {
+          stepTop.current = nativeEvent.layout.y;
+        }}
+      >
         <Card testID={`exercise-${item.id}`}>
           <CardTop lessonId={set.id} part="exercises" itemId={item.id} version={set.version}>
             <Badge {...EXERCISE_LOOKS[item.kind]} label={kind} />

@@ -26,7 +26,7 @@ export function Timer({ deadline }: { deadline: number }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, tones, radius, size, space, type }, tone: Tone) => ({
+const useStyles = makeStyles(({ colors, tones, fontScale, radius, size, space, type }, tone: Tone) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -39,5 +39,5 @@ const useStyles = makeStyles(({ colors, tones, radius, size, space, type }, tone
     backgroundColor: colors.card,
   },
   // Room for the widest digits, so that the pill keeps still.
-  time: { minWidth: 3 * type.row.fontSize, textAlign: 'center' },
+  time: { minWidth: 3 * type.row.fontSize * fontScale, textAlign: 'center' },
 }));

@@ -2,8 +2,10 @@
 import { parseRichText, type Span } from '@pupitre/core';
 import { Fragment, memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { BROWSER_FONT_SCALE } from '../../constants/browserFontScale';
 import { EM, IN_FRENCH, MONOSPACE } from '../../constants/reading';
 import { inkColor } from '../../constants/theme';
+import { TYPE_SCALE, type TypeStep } from '../../constants/typography';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { isBox, splitWords } from '../../utils/words';
 import { Text, type TextProps } from '../Text';
@@ -27,7 +29,10 @@ export const RichText = memo(function RichText({
   const styles = useStyles(fontSize);
   const spans = parseRichText(text);
   const look = { variant, color, ...rest };
-  const formulaEm = fontSize * EM.inlineFormula * theme.fontScale;
+  // Formulas stop growing at the same font scale as the words around them.
+  const { maxFontScale = Infinity }: TypeStep = TYPE_SCALE[variant];
+  const fontScale = Math.min(theme.fontScale, maxFontScale / BROWSER_FONT_SCALE);
+  const formulaEm = fontSize * EM.inlineFormula * fontScale;
 
   const draw = (span: Span, key: number): ReactNode => {
     if (span.kind === 'blank') return <Fragment key={key}>{renderBlank?.(span.index)}</Fragment>;

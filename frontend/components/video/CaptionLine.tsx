@@ -20,9 +20,9 @@ export function CaptionLine({ text, floating }: { text: string; floating?: boole
   );
 }
 
-const useStyles = makeStyles(({ radius, space, type }) => ({
+const useStyles = makeStyles(({ fontScale, radius, space, type }) => ({
   band: {
-    minHeight: BAND_LINES * type.body.lineHeight + space.sm,
+    minHeight: BAND_LINES * type.body.lineHeight * fontScale + space.sm,
     justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

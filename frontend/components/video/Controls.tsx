@@ -1,6 +1,7 @@
 // The player's buttons and its seek bar.
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_LABEL_FACTOR } from '../../constants/typography';
 import type { Playback } from '../../hooks/usePlayback';
 import { makeStyles } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
@@ -50,7 +51,9 @@ export function Controls({ playback, seconds, oneRow, captioned, full, onCaption
           onPress={() => playback.setSpeed(SPEEDS[SPEEDS.indexOf(speed) + 1] ?? 1)}
           style={styles.speed}
         >
-          <Text variant="row">{pace}</Text>
+          <Text variant="row" maxFontSizeMultiplier={MAX_LABEL_FACTOR}>
+            {pace}
+          </Text>
         </Tappable>
         <IconButton
           variant="plain"
