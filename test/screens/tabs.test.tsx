@@ -91,7 +91,7 @@ describe('Account', () => {
     await pressButton('Retour');
     await pressRole('tab', 'Compte');
     await pressButton('Se déconnecter');
-    const dialog = within(await screen.findByLabelText('Du travail n’est pas envoyé'));
+    const dialog = within(await screen.findByLabelText('Ton travail n’est pas entièrement envoyé'));
     await user.press(dialog.getByRole('button', { name: 'Se déconnecter' }));
     expect(await screen.findByRole('button', { name: 'Créer un compte' })).toBeOnTheScreen();
   });
