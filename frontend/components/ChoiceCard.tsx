@@ -1,7 +1,6 @@
 // A card to pick: its thin border turns thick and blue when it is chosen.
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Tone } from '../constants/colors';
+import { View } from 'react-native';
 import { makeStyles } from '../hooks/useTheme';
 import { haptics } from '../utils/haptics';
 import { Icon } from './Icon';
@@ -16,27 +15,13 @@ interface Props {
   children: ReactNode;
   selected: boolean;
   onPress: () => void;
-  /** A `button` shows no mark. Put radios inside a view whose role is `radiogroup`. */
-  role?: 'radio' | 'checkbox' | 'button';
-  /** The colour that it takes when chosen. */
-  tone?: Tone;
-  label?: string;
-  disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** Put radios inside a view whose role is `radiogroup`. */
+  role?: 'radio' | 'checkbox';
   testID?: string;
 }
 
-export function ChoiceCard({
-  children,
-  selected,
-  onPress,
-  role = 'radio',
-  tone = 'primary',
-  label,
-  style,
-  ...rest
-}: Props) {
-  const styles = useStyles(tone);
+export function ChoiceCard({ children, selected, onPress, role = 'radio', testID }: Props) {
+  const styles = useStyles();
   const choose = () => {
     haptics.select();
     onPress();
@@ -44,21 +29,18 @@ export function ChoiceCard({
   return (
     <Tappable
       role={role}
-      aria-checked={role === 'button' ? undefined : selected}
-      aria-label={label}
+      aria-checked={selected}
       onPress={choose}
-      style={[styles.card, selected && styles.selected, style]}
-      {...rest}
+      style={[styles.card, selected && styles.selected]}
+      testID={testID}
     >
-      {role !== 'button' && (
-        <Icon name={MARKS[role][selected ? 'on' : 'off']} size="large" color={selected ? tone : 'muted'} />
-      )}
+      <Icon name={MARKS[role][selected ? 'on' : 'off']} size="large" color={selected ? 'primary' : 'muted'} />
       <View style={styles.body}>{children}</View>
     </Tappable>
   );
 }
 
-const useStyles = makeStyles(({ colors, tones, radius, size, space }, tone: Tone) => ({
+const useStyles = makeStyles(({ colors, tones, radius, size, space }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -73,7 +55,7 @@ const useStyles = makeStyles(({ colors, tones, radius, size, space }, tone: Tone
   selected: {
     padding: space.card + size.border - size.chosenBorder,
     borderWidth: size.chosenBorder,
-    borderColor: tones[tone].fill,
+    borderColor: tones.primary.fill,
   },
   body: { flex: 1 },
 }));

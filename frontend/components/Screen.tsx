@@ -22,7 +22,6 @@ interface Props {
   narrow?: boolean;
   /** On the card's colour rather than the page's. */
   plain?: boolean;
-  scrollEnabled?: boolean;
   scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
@@ -34,7 +33,6 @@ export function Screen({
   footer,
   narrow = false,
   plain,
-  scrollEnabled,
   scrollRef,
   contentStyle,
   testID,
@@ -55,7 +53,6 @@ export function Screen({
           ref={scrollRef}
           // A page with nothing to press must still scroll from the keyboard.
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          scrollEnabled={scrollEnabled}
           keyboardShouldPersistTaps="handled"
           // The iOS number pads have no key that closes them.
           keyboardDismissMode="interactive"

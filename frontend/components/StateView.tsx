@@ -41,13 +41,13 @@ export function EmptyState({ icon, tone, title, message, action, children }: Pro
   );
 }
 
-export function LoadingState({ label }: { label?: string }) {
+export function LoadingState() {
   const { t } = useTranslation();
   return (
     <View role="status" style={useStyles().loading}>
       <Spinner size="large" />
       <Text centered color="muted">
-        {label ?? t('states.loading')}
+        {t('states.loading')}
       </Text>
     </View>
   );

@@ -12,7 +12,7 @@ import { useDevice } from './useDevice';
 import { useFocusedStore } from './useFocusedStore';
 import { useActiveProfile } from './useProfiles';
 import { useResource } from './useResource';
-import { useHistoryLoaded, useSummary } from './useStudy';
+import { useHistoryPending, useSummary } from './useStudy';
 import { useToday } from './useToday';
 
 export function usePracticeDraft(kind: PracticeRun['kind']): PracticeDraft | null {
@@ -27,7 +27,7 @@ export function useDueQuestions(): Resource<DrawnQuestion[]> {
   const summary = useSummary();
   const today = useToday();
   const online = useOnline();
-  const awaitingHistory = !useHistoryLoaded() && online;
+  const awaitingHistory = useHistoryPending();
   const programme = useCatalogue().data?.version;
   const focused = useIsFocused();
   const [due, setDue] = useState<Loaded<DrawnQuestion[]>>({ status: 'loading' });

@@ -7,6 +7,7 @@ import { ready, statusOf } from '../services/contentReader';
 import type { StudyView } from '../services/history';
 import type { Resource, Source } from '../types/resource';
 import type { ExerciseDraft, QuizDraft } from '../types/study';
+import { useOnline } from './useConnection';
 import { useDevice } from './useDevice';
 import { useFocusedStore } from './useFocusedStore';
 import { useResource } from './useResource';
@@ -26,6 +27,13 @@ export const useSummary = (profileId?: string): StudySummary => useView(profileI
 export function useHistoryLoaded(named?: string): boolean {
   const profileId = useProfileId(named);
   return useStore(useDevice().history.store, (histories) => histories[profileId]?.loaded ?? false);
+}
+
+/** True while the history is still being fetched. Offline, screens show what the device has instead. */
+export function useHistoryPending(): boolean {
+  const isLoaded = useHistoryLoaded();
+  const isOnline = useOnline();
+  return isOnline && !isLoaded;
 }
 
 /** Submitted attempts, newest first. */

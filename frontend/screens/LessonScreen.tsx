@@ -1,5 +1,4 @@
 // A lesson and its parts. It opens on the course sheet, and its address names the part shown.
-import type { Lesson } from '@pupitre/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -11,19 +10,11 @@ import { QuizTab } from '../components/quiz/QuizTab';
 import { Screen } from '../components/Screen';
 import { Segments } from '../components/Segments';
 import { VideoTab } from '../components/video/VideoTab';
-import type { IconName } from '../constants/icons';
+import { LESSON_PARTS } from '../constants/lessonParts';
 import { useLesson } from '../hooks/useContent';
 import { useDevice } from '../hooks/useDevice';
 import { useAccess } from '../hooks/useSubscription';
-import { LESSON_TABS, type LessonTab, type ScreenProps } from '../navigation/routes';
-
-const PARTS: Record<LessonTab, { icon: IconName; source: keyof Lesson; paid?: true }> = {
-  video: { icon: 'play-circle-outline', source: 'videoPath', paid: true },
-  cours: { icon: 'document-text-outline', source: 'courseSheetPath' },
-  revision: { icon: 'flash-outline', source: 'revisionSheetPath', paid: true },
-  quiz: { icon: 'help-circle-outline', source: 'quizPoolId' },
-  exercices: { icon: 'extension-puzzle-outline', source: 'exerciseSetId' },
-};
+import type { LessonTab, ScreenProps } from '../navigation/routes';
 
 export function LessonScreen({ navigation, route: { params } }: ScreenProps<'Lesson'>) {
   const { t } = useTranslation();
@@ -40,13 +31,13 @@ export function LessonScreen({ navigation, route: { params } }: ScreenProps<'Les
 
   if (!lesson) return <UnreadyScreen title={t('screens.Lesson')} resource={resource} />;
 
-  const tabs = LESSON_TABS.filter((name) => lesson[PARTS[name].source]);
-  const tab = tabs.find((name) => name === params.tab) ?? 'cours';
-  const options = tabs.map((value) => ({
-    value,
-    label: t(`lesson.tabs.${value}`),
-    icon: PARTS[value].icon,
-    locked: PARTS[value].paid && !premium,
+  const parts = LESSON_PARTS.filter(({ field }) => lesson[field]);
+  const tab = parts.find((part) => part.tab === params.tab)?.tab ?? 'cours';
+  const options = parts.map((part) => ({
+    value: part.tab,
+    label: t(`lesson.tabs.${part.tab}`),
+    icon: part.icon,
+    locked: part.paid && !premium,
   }));
   const show = (next: LessonTab) => {
     setTapped(true);
@@ -60,7 +51,7 @@ export function LessonScreen({ navigation, route: { params } }: ScreenProps<'Les
       header={
         <>
           <DetailHeader title={lesson.title} subtitle={`${lesson.grade} · ${lesson.subjectName}`} />
-          {tabs.length > 1 && (
+          {parts.length > 1 && (
             <Segments label={t('lesson.parts')} options={options} value={tab} onChange={show} />
           )}
         </>

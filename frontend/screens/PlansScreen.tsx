@@ -8,8 +8,7 @@ import { MenuCard } from '../components/MenuCard';
 import { PlanRow } from '../components/plan/PlanRow';
 import { Screen } from '../components/Screen';
 import { EmptyState, LoadingState } from '../components/StateView';
-import { useOnline } from '../hooks/useConnection';
-import { useHistoryLoaded, useSummary } from '../hooks/useStudy';
+import { useHistoryPending, useSummary } from '../hooks/useStudy';
 import { useToday } from '../hooks/useToday';
 
 export function PlansScreen() {
@@ -17,8 +16,7 @@ export function PlansScreen() {
   const navigation = useNavigation();
   const today = useToday();
   const plans = listPlans(useSummary(), today);
-  const historyLoaded = useHistoryLoaded();
-  const online = useOnline();
+  const historyPending = useHistoryPending();
   return (
     <Screen
       header={<DetailHeader title={t('screens.Plans')} />}
@@ -30,7 +28,7 @@ export function PlansScreen() {
             <PlanRow key={plan.id} plan={plan} today={today} />
           ))}
         </MenuCard>
-      ) : online && !historyLoaded ? (
+      ) : historyPending ? (
         <LoadingState />
       ) : (
         <EmptyState

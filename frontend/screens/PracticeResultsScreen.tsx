@@ -9,10 +9,9 @@ import { CorrectionList } from '../components/quiz/Corrections';
 import { ScoreCard } from '../components/quiz/ScoreCard';
 import { Screen } from '../components/Screen';
 import { EmptyState, LoadingState } from '../components/StateView';
-import { useOnline } from '../hooks/useConnection';
 import { useFormat } from '../hooks/useFormat';
 import { useRunQuestions } from '../hooks/usePractice';
-import { useHistoryLoaded, useRecentRuns } from '../hooks/useStudy';
+import { useHistoryPending, useRecentRuns } from '../hooks/useStudy';
 import type { ScreenProps } from '../navigation/routes';
 
 function RunResults({ run }: { run: PracticeRun }) {
@@ -42,8 +41,7 @@ export function PracticeResultsScreen() {
   const navigation = useNavigation();
   const { runId } = useRoute<ScreenProps<'PracticeResults'>['route']>().params;
   const run = useRecentRuns().find(({ id }) => id === runId);
-  const historyLoaded = useHistoryLoaded();
-  const online = useOnline();
+  const historyPending = useHistoryPending();
   const goHome = () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
   return (
     <Screen
@@ -57,7 +55,7 @@ export function PracticeResultsScreen() {
     >
       {run ? (
         <RunResults key={run.id} run={run} />
-      ) : online && !historyLoaded ? (
+      ) : historyPending ? (
         <LoadingState />
       ) : (
         <EmptyState icon="document-outline" title={t('review.gone')} message={t('review.goneHint')} />

@@ -10,11 +10,10 @@ import { SectionTitle } from '../components/SectionTitle';
 import { LoadingState } from '../components/StateView';
 import { StatRow, StatTile } from '../components/StatTile';
 import { NoSubjects } from '../components/subjects/NoSubjects';
-import { useOnline } from '../hooks/useConnection';
 import { useFormat } from '../hooks/useFormat';
 import { useActiveProfile } from '../hooks/useProfiles';
 import { useProgramme } from '../hooks/useProgramme';
-import { useHistoryLoaded, useSummary } from '../hooks/useStudy';
+import { useHistoryLoaded, useHistoryPending, useSummary } from '../hooks/useStudy';
 import { splitSubjects } from '../utils/splitSubjects';
 
 export function ProgressScreen() {
@@ -23,7 +22,7 @@ export function ProgressScreen() {
   const programme = useProgramme();
   const summary = useSummary();
   const historyLoaded = useHistoryLoaded();
-  const online = useOnline();
+  const historyPending = useHistoryPending();
   const profile = useActiveProfile();
   if (!profile) return null;
 
@@ -32,7 +31,7 @@ export function ProgressScreen() {
       <PageHeader title={t('screens.Progress')} subtitle={t('progress.subtitle')} />
       <Awaited resource={programme}>
         {({ subjects, lessons }) => {
-          if (online && !historyLoaded) return <LoadingState />;
+          if (historyPending) return <LoadingState />;
           if (subjects.length === 0) return <NoSubjects />;
           const { done, averagePct } = standing(summary, lessons);
           const { enrolled, others, othersTitleKey } = splitSubjects(subjects, profile);

@@ -4,8 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { subjectLook } from '../../constants/subjects';
-import { useOnline } from '../../hooks/useConnection';
-import { useHistoryLoaded, useSummary } from '../../hooks/useStudy';
+import { useHistoryPending, useSummary } from '../../hooks/useStudy';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -19,8 +18,7 @@ export function NextStep({ lessons }: { lessons: PlacedLesson[] }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const lesson = lastOpenedLesson(useSummary(), lessons);
-  const historyLoaded = useHistoryLoaded();
-  const online = useOnline();
+  const historyPending = useHistoryPending();
 
   if (lesson) {
     return (
@@ -47,7 +45,7 @@ export function NextStep({ lessons }: { lessons: PlacedLesson[] }) {
       </Card>
     );
   }
-  if (online && !historyLoaded)
+  if (historyPending)
     return (
       <Card featured flush>
         <LoadingState />

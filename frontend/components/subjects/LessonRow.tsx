@@ -4,20 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LESSON_PARTS } from '../../constants/lessonParts';
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles, useTheme } from '../../hooks/useTheme';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-
-const PARTS = [
-  { key: 'video', field: 'videoPath', icon: 'play-circle-outline', paid: true },
-  { key: 'course', field: 'courseSheetPath', icon: 'document-text-outline', paid: false },
-  { key: 'revision', field: 'revisionSheetPath', icon: 'flash-outline', paid: true },
-  { key: 'quiz', field: 'quizPoolId', icon: 'help-circle-outline', paid: false },
-  { key: 'exercises', field: 'exerciseSetId', icon: 'extension-puzzle-outline', paid: false },
-] as const;
 
 interface Props {
   lesson: Lesson;
@@ -53,7 +46,7 @@ export const LessonRow = memo(function LessonRow({ lesson, studied, premium, off
       <View style={styles.words}>
         <Text variant="row">{lesson.title}</Text>
         <View style={styles.parts}>
-          {PARTS.filter(({ field }) => lesson[field]).map(({ key, icon, paid }) => {
+          {LESSON_PARTS.filter(({ field }) => lesson[field]).map(({ key, icon, paid }) => {
             const locked = paid && !premium;
             return (
               <View key={key} style={[styles.part, locked && styles.locked]}>
