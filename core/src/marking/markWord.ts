@@ -30,9 +30,12 @@ function comparable(text: string, strict: WordKey['strict']): string {
   return strict === 'accents' ? tidyWords(text).toLowerCase() : foldWords(text);
 }
 
+/** A key with a leading zero, such as the byte `00001100`, is a digit string: every digit is significant. */
+const isNumericKey = (accepted: string): boolean => !/^0\d/.test(accepted) && readNumber(accepted) !== null;
+
 export function markWord(typed: string, key: WordKey): 'right' | 'wrong' {
   const matches = (accepted: string) =>
-    readNumber(accepted)
+    isNumericKey(accepted)
       ? markNumber(typed, { value: accepted }) === 'right'
       : comparable(typed, key.strict) === comparable(accepted, key.strict);
   return key.accepted.some(matches) ? 'right' : 'wrong';

@@ -98,6 +98,8 @@ describe('markWord', () => {
     [{ accepted: ['Co'], strict: 'case' }, ['Co'], ['CO', 'co']],
     [{ accepted: ['CO₂'] }, ['co2'], ['co']],
     [{ accepted: ['-3,5'] }, ['−3.50', '-7/2'], ['3,5', '-35']],
+    [{ accepted: ['00001100'] }, ['00001100', ' 00001100 '], ['1100', '0001100']],
+    [{ accepted: ['0000'] }, ['0000'], ['0', '0/5']],
     [{ accepted: ['≠'] }, ['≠'], ['=']],
   ])('marks answers to %j', (key, right, wrong) => {
     for (const typed of right) expect(markWord(typed, key), typed).toBe('right');
