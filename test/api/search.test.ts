@@ -23,6 +23,10 @@ const LESSONS: LessonDraft[] = [
   { id: 'thales', title: 'Le théorème de Thalès', courseOnly: true },
   { id: 'froide', title: 'La guerre froide', text: 'De 1947-1991, deux blocs.', courseOnly: true },
   { id: 'revolution', title: 'La Révolution', text: 'Une loi, une guerre, un journal.', courseOnly: true },
+  { id: 'mondiale', title: 'La Deuxième Guerre mondiale', courseOnly: true },
+  { id: 'republique', title: 'La Ve République', courseOnly: true },
+  { id: 'versailles', title: 'Louis XIV à Versailles', courseOnly: true },
+  { id: 'tangente', title: 'Le nombre dérivé', courseOnly: true },
   { id: 'son', title: 'Le son', text: 'Les signaux du cœur.', courseOnly: true },
 ];
 
@@ -57,6 +61,13 @@ it.each([
   ['signal', 'son', ['signaux']],
   ['coeur', 'son', ['cœur']],
   ['son', 'son', ['son']],
+  ['ww2', 'mondiale', ['Deuxième', 'Guerre', 'mondiale']],
+  ['2nde guerre mondiale', 'mondiale', ['Deuxième', 'Guerre', 'mondiale']],
+  ['seconde guerre mondiale', 'mondiale', ['Deuxième', 'Guerre', 'mondiale']],
+  ['5ème république', 'republique', ['Ve', 'République']],
+  ['louis 14', 'versailles', ['Louis', 'XIV']],
+  ['dérivées', 'tangente', ['dérivé']],
+  ['cours de maths thales 4eme', 'thales', ['Thalès']],
   ["l'hypotenuse", 'theoreme', ['hypoténuse']],
 ])('finds "%s", and names the words to highlight', async (q, lessonId, matches) => {
   expect((await search(q))[0]).toMatchObject({ lessonId, matches });

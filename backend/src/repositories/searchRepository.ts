@@ -1,5 +1,6 @@
 // Full-text search over the free text of published lessons.
 import type { Grade } from '@pupitre/core';
+import { listSynonyms, type SearchQuery } from '@pupitre/core/searchQuery';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 import type { Db } from '../db/database';
@@ -30,7 +31,7 @@ export interface Term {
   minor: boolean;
   /** Whether it may be the start of a longer word. */
   open: boolean;
-  /** Of the words that it may stand for: itself, its singular, its completions, or else its likeliest corrections. */
+  /** Of the words that it may stand for: its inflections, synonyms and completions, or else its likeliest corrections. */
   stems: string[];
   /** The lessons' words that have these stems. */
   words: string[];
@@ -39,7 +40,8 @@ export interface Term {
 // PostgreSQL's French stop words lack these.
 const MORE_MINOR_WORDS = 'les cet cette ils elles quel quelle quels quelles quoi comment pourquoi'.split(' ');
 
-export async function readTerms(pool: Pool, query: string): Promise<Term[]> {
+export async function readTerms(pool: Pool, { text, words }: SearchQuery): Promise<Term[]> {
+  const synonyms = Object.fromEntries(words.map((word) => [word, listSynonyms(word)]));
   const { rows } = await pool.query<Term>({
     name: 'read-search-terms',
     text: `
@@ -51,7 +53,10 @@ export async function readTerms(pool: Pool, query: string): Promise<Term[]> {
         select *, coalesce(
           (select array_agg(stem) from (
             select stem from search_words where stem = (tsvector_to_array(to_tsvector('lesson_french', typed)))[1]
-            union select stem from search_words where word = singular
+            -- Without accents, the stemmer gives "derivee" and "derive" different stems.
+            union select stem from search_words where word in (singular, regexp_replace(singular, '(?<=....)ee$', 'e'))
+            union select stem from search_words
+              where word = any(array(select jsonb_array_elements_text($3::jsonb -> typed)))
             union select stem from search_words
               where open and word > typed and word < typed || '~' and not starts_with(stem, typed)
           ) as known),
@@ -67,7 +72,7 @@ export async function readTerms(pool: Pool, query: string): Promise<Term[]> {
         from typed_words
       )
       select typed, minor, open, stems, array(select word from search_words where stem = any(stems)) as words from terms`,
-    values: [query, MORE_MINOR_WORDS],
+    values: [text, MORE_MINOR_WORDS, JSON.stringify(synonyms)],
   });
   return rows;
 }
@@ -75,8 +80,8 @@ export async function readTerms(pool: Pool, query: string): Promise<Term[]> {
 export interface LessonSearch {
   /** A lesson must hold each of these. */
   required: Term[];
-  /** The words as typed, minor ones included: a title that holds them all comes first. */
-  query: string;
+  /** A title that contains all of `query.text`, minor words included, ranks first. */
+  query: SearchQuery;
   grade: Grade;
   allGrades: boolean;
   limit: number;
@@ -96,14 +101,23 @@ export async function searchLessons(pool: Pool, { required, query, grade, allGra
     text: `
       with exact as materialized (select plainto_tsquery('lesson_french', search_text($3)) as words), shortlist as (
         select id, course_text, all_words,
-          array[grade = $4, heading_words @@ $2::tsquery, heading_words @@ $1::tsquery, heading_words @@ exact.words] as merits
+          array[grade = $4, place ->> 'subjectId' is not distinct from $7,
+            heading_words @@ $2::tsquery, heading_words @@ $1::tsquery, heading_words @@ exact.words] as merits
         from lessons, exact
         where all_words @@ $1 and (grade = $4 or ($5 and published))
         order by merits desc fetch first $6 rows with ties
       )
       select id, course_text from shortlist order by merits desc, ts_rank(all_words, $1) desc, id
       limit $6`,
-    values: [toTsQuery(required), toTsQuery(required, 'A'), query, grade, allGrades, limit],
+    values: [
+      toTsQuery(required),
+      toTsQuery(required, 'A'),
+      query.text,
+      grade,
+      allGrades,
+      limit,
+      query.subjectId,
+    ],
   });
   return rows;
 }

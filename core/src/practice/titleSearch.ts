@@ -1,11 +1,9 @@
 // Searches titles and key words with no server. It has its own entry point, to stay out of the website's first load.
-import MiniSearch from 'minisearch';
+import MiniSearch, { type Query } from 'minisearch';
 import type { Grade } from '../account/grades';
 import { foldWords } from '../marking/markWord';
 import type { PlacedLesson, SearchResult } from '../schemas';
-
-const MAX_RESULTS = 20;
-const MINOR_WORDS = new Set('a au aux d dans de des du en et l la le les ou par pour sur un une'.split(' '));
+import { isStopWord, listSynonyms, MAX_SEARCH_RESULTS, parseSearchQuery } from './searchQuery';
 
 /** Words stand at the odd places, with what separates them around. */
 export const splitAtWords = (text: string): string[] => text.split(/([\p{L}\p{M}\p{Nd}]+)/u);
@@ -14,12 +12,17 @@ const wordsOf = (text: string): string[] => splitAtWords(text).filter((_, at) =>
 
 function termOf(word: string): string {
   const folded = foldWords(word);
-  return MINOR_WORDS.has(folded) ? '' : folded.replace(/(...)[sx]$/, '$1');
+  return isStopWord(folded) ? '' : folded.replace(/(...)[sx]$/, '$1');
 }
 
 /** A short word or a date with one letter changed is another word. */
 const typosForgiven = (term: string): number =>
   /\d/.test(term) || term.length < 5 ? 0 : term.length < 8 ? 1 : 2;
+
+const toWordQuery = (word: string): Query => ({
+  combineWith: 'OR',
+  queries: [{ queries: [word], prefix: true, fuzzy: typosForgiven }, ...listSynonyms(word)],
+});
 
 export function searchTitles(
   lessons: readonly PlacedLesson[],
@@ -32,13 +35,10 @@ export function searchTitles(
     processTerm: termOf,
   });
   index.addAll(lessons);
+  const { words, subjectId: querySubjectId } = parseSearchQuery(query);
+  const queries = words.filter((word) => !isStopWord(word)).map(toWordQuery);
   return index
-    .search(query, {
-      prefix: true,
-      fuzzy: typosForgiven,
-      combineWith: 'AND',
-      boost: { title: 4, keywords: 2 },
-    })
+    .search({ combineWith: 'AND', queries }, { boost: { title: 4, keywords: 2 } })
     .flatMap(({ id, terms }) =>
       lessons
         .filter((lesson) => lesson.id === id)
@@ -47,6 +47,7 @@ export function searchTitles(
           return { lessonId, title, grade, subjectId, subjectName, chapterTitle, excerpt: '', matches };
         }),
     )
+    .sort((a, b) => Number(b.subjectId === querySubjectId) - Number(a.subjectId === querySubjectId))
     .sort((a, b) => Number(b.grade === ownGrade) - Number(a.grade === ownGrade))
-    .slice(0, MAX_RESULTS);
+    .slice(0, MAX_SEARCH_RESULTS);
 }
