@@ -7,9 +7,7 @@ import { buildEdition, LESSON_SEEDS } from './seed';
 import type { Family, Purchase, State } from './state';
 
 /** This family starts with two profiles, Léa (4e) and Tom (6e). Any other address is a new account. */
-export const SEEDED_EMAIL = 'martin@example.org';
-
-export type MemoryApi = ReturnType<typeof createMemoryApi>;
+const SEEDED_EMAIL = 'martin@example.org';
 
 export function createMemoryApi({ now = () => Date.now() } = {}) {
   const editions = new Map(LESSON_SEEDS.map((seed) => [seed.id, [buildEdition(seed, 0)]]));

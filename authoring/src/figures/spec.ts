@@ -19,7 +19,7 @@ export const list = <T extends z.ZodType>(item: T) => z.array(item).max(MAX_ITEM
 export const pointList = (least: number) => z.array(coordinates).min(least).max(MAX_ITEMS);
 export const captioned = { texte: text.optional(), couleur: color.optional() };
 
-export const isMapping = (value: unknown): value is Record<string, unknown> =>
+const isMapping = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** Lets an author write the value of `key` alone in place of the whole mapping. */

@@ -11,7 +11,6 @@ const STATUS: Record<ErrorCode, number> = {
   profile_not_found: 404,
   profile_limit: 409,
   last_profile: 409,
-  conflict: 409,
   receipt_in_use: 409,
   too_large: 413,
   rate_limited: 429,

@@ -11,7 +11,7 @@ import {
   listChanges,
 } from '../repositories/historyRepository';
 import { markAbandoned } from '../repositories/workRepository';
-import { noSuchProfile } from './workService';
+import { throwProfileNotFound } from './profileService';
 
 /** Both the revision and the cursor of an empty history. */
 const START = '0';
@@ -42,7 +42,7 @@ export async function readChanges(
 ): Promise<ProgressPage> {
   const cursor = sent || START;
   const [, revision = START, token] = CURSOR.exec(cursor) ?? [];
-  const mark = (await findMark(pool, accountId, profileId, revision)) ?? noSuchProfile();
+  const mark = (await findMark(pool, accountId, profileId, revision)) ?? throwProfileNotFound();
   const restarted = cursor !== START && token !== mark.token;
   const after = restarted ? START : revision;
 
@@ -50,7 +50,7 @@ export async function readChanges(
   const end = changes.at(-1)?.revision;
   let syncCursor = restarted ? START : cursor;
   if (end)
-    syncCursor = `${end}.${(await leaveMark(pool, profileId, end, new Date(clock.now()))) ?? noSuchProfile()}`;
+    syncCursor = `${end}.${(await leaveMark(pool, profileId, end, new Date(clock.now()))) ?? throwProfileNotFound()}`;
   const nextCursor = changes.length < CHANGES_A_PAGE ? null : syncCursor;
   return { ...sortOut(changes, clock.now()), nextCursor, syncCursor, restarted };
 }

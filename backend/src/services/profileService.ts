@@ -14,7 +14,9 @@ import { lockAccount } from '../repositories/accountRepository';
 import * as profiles from '../repositories/profileRepository';
 import { signInRequired } from './tokenService';
 
-export const profileNotFound = () => new ApiError('profile_not_found', 'This profile does not exist.');
+export function throwProfileNotFound(): never {
+  throw new ApiError('profile_not_found', 'This profile does not exist.');
+}
 
 const toProfile = (row: profiles.ProfileRow): Profile => ({
   id: row.id,
@@ -65,7 +67,7 @@ export function createProfile(
       avatar_color: nextAvatarColor(family.map((row) => row.avatar_color)),
       created_at: new Date(clock.now()),
     });
-    if (!created) throw profileNotFound();
+    if (!created) throwProfileNotFound();
     return toProfile(created);
   });
 }
@@ -78,7 +80,7 @@ export function changeProfile(
 ): Promise<Profile> {
   return changeFamily(db, accountId, async (tx, family) => {
     const current = family.find((row) => row.id === id);
-    if (!current) throw profileNotFound();
+    if (!current) throwProfileNotFound();
     return toProfile(await profiles.updateProfile(tx, id, editableFields({ ...current, ...change })));
   });
 }
@@ -87,7 +89,7 @@ export function removeProfile({ db }: Context, accountId: string, id: string): P
   const key = { id, account_id: accountId };
   return changeFamily(db, accountId, async (tx, family) => {
     if (await profiles.wasDeleted(tx, key)) return;
-    if (!family.some((row) => row.id === id)) throw profileNotFound();
+    if (!family.some((row) => row.id === id)) throwProfileNotFound();
     if (family.length === 1) throw new ApiError('last_profile', 'An account keeps at least one profile.');
     await profiles.deleteProfile(tx, key);
   });

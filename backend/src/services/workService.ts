@@ -28,11 +28,7 @@ import {
   saveProgress,
 } from '../repositories/workRepository';
 import { findQuestions, findStudiedLesson } from './contentService';
-import { profileNotFound } from './profileService';
-
-export function noSuchProfile(): never {
-  throw profileNotFound();
-}
+import { throwProfileNotFound } from './profileService';
 
 /** What stands in the place of a write that was not saved. */
 async function findKept<Table extends RecordTable>(
@@ -41,7 +37,7 @@ async function findKept<Table extends RecordTable>(
   table: Table,
   { profileId, id }: { profileId: string; id: string },
 ) {
-  return (outcome && (await findRecord(pool, table, profileId, id))) ?? noSuchProfile();
+  return (outcome && (await findRecord(pool, table, profileId, id))) ?? throwProfileNotFound();
 }
 
 async function markAttempt(context: Context, sent: NewAttempt, now: number): Promise<QuizAttempt> {
@@ -91,7 +87,7 @@ export async function recordExerciseRun(
   sent: ExerciseRun,
 ): Promise<ExerciseRun> {
   const now = context.clock.now();
-  const { profileId, lessonId } = sent.results[0] ?? noSuchProfile();
+  const { profileId, lessonId } = sent.results[0] ?? throwProfileNotFound();
   await findStudiedLesson(context, lessonId);
   const results = sent.results.map((result) => ({ ...result, doneAt: capAtArrival(result.doneAt, now) }));
   const run = { ...sent, results };
@@ -151,5 +147,5 @@ export async function recordProgress(
     videoDone: sent.videoDone || isVideoDone(videoPositionSec, videoSeconds ?? 0),
     lastOpenedAt: capAtArrival(sent.lastOpenedAt, now),
   });
-  return toLessonProgress(merged ?? noSuchProfile());
+  return toLessonProgress(merged ?? throwProfileNotFound());
 }

@@ -33,7 +33,6 @@ export const errorSchema = z.object({
     'profile_not_found',
     'profile_limit',
     'last_profile',
-    'conflict',
     'invalid_receipt',
     'receipt_in_use',
     'wrong_code',

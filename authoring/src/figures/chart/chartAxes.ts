@@ -66,7 +66,7 @@ export function drawValueAxis(sheet: Sheet, chart: Chart, y: Scale): number {
   return left;
 }
 
-export const writeUnder = (sheet: Sheet, block: TextBlock, x: number) =>
+const writeUnder = (sheet: Sheet, block: TextBlock, x: number) =>
   sheet.write(block, [x, PLOT_HEIGHT + 7 + block.height / 2]);
 
 export function drawNumberAxis(sheet: Sheet, x: Scale, values: number[]): void {

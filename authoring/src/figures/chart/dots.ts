@@ -15,7 +15,7 @@ import {
 import type { Chart } from './chartSpec';
 
 /** Two points of the least-squares line. */
-export function leastSquares(points: Point[]): Segment {
+function leastSquares(points: Point[]): Segment {
   const [meanX, meanY] = meanOf(points);
   const slope =
     sum(points.map(([x, y]) => (x - meanX) * (y - meanY))) / sum(points.map(([x]) => (x - meanX) ** 2));

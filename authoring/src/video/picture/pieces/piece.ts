@@ -26,7 +26,7 @@ export interface Room {
 /** 11 points on a phone held upright. */
 export const LEGIBLE_SIZE = 36;
 
-export const narrowed = (room: Room, by: number): Room => ({ ...room, width: room.width - by });
+const narrowed = (room: Room, by: number): Room => ({ ...room, width: room.width - by });
 export const worstLegibility = (pieces: Piece[]): number =>
   Math.min(...pieces.map(({ legibility }) => legibility));
 export const widest = (pieces: Piece[]): number => Math.max(0, ...pieces.map(({ width }) => width));
