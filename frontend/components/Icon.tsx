@@ -1,5 +1,6 @@
 // An Ionicon. Screen readers skip it unless it has a label.
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import type { IconName } from '../constants/icons';
 import { inkColor, type Ink, type Theme } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
@@ -11,7 +12,7 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ name, size = 'regular', color = 'muted', label }: Props) {
+export const Icon = memo(function Icon({ name, size = 'regular', color = 'muted', label }: Props) {
   const theme = useTheme();
   return (
     <Ionicons
@@ -21,4 +22,4 @@ export function Icon({ name, size = 'regular', color = 'muted', label }: Props) 
       {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
     />
   );
-}
+});

@@ -16,29 +16,47 @@ export function useRetryOnline(status: string, retry: () => void): void {
   }, [connection, status, retry]);
 }
 
-/** `source` must keep its identity for as long as it names the same thing. */
+interface SourceResult<T> {
+  source: Source<T>;
+  loaded: Loaded<T>;
+}
+
+function peekSource<T>(source: Source<T>): SourceResult<T> {
+  const data = source.peek();
+  return { source, loaded: data === undefined ? LOADING : ready(data) };
+}
+
+function isSameResult<T>(a: SourceResult<T>, b: SourceResult<T>): boolean {
+  return a.source === b.source && a.loaded.status === b.loaded.status && a.loaded.data === b.loaded.data;
+}
+
+/** `source` must be referentially stable while it refers to the same resource. */
 export function useResource<T>(source: Source<T>): Resource<T> {
   const premium = useStore(useDevice().subscription.store, ({ access }) => access === 'premium');
-  const [result, setResult] = useState<{ source: Source<T>; loaded: Loaded<T> } | null>(null);
-  const [retries, setRetries] = useState(0);
+  const initialResult = useMemo(() => peekSource(source), [source]);
+  const [result, setResult] = useState<SourceResult<T> | null>(initialResult);
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    let wanted = true;
-    const show = (loaded: Loaded<T>) => wanted && setResult({ source, loaded });
-    void source.load((held) => show(ready(held))).then(show);
-    return () => {
-      wanted = false;
+    let isCancelled = false;
+    const updateResult = (loaded: Loaded<T>) => {
+      if (isCancelled) return;
+      const next = { source, loaded };
+      // Returning `previous` skips a second render when `load` confirms the data that `peek` returned.
+      setResult((previous) => (previous && isSameResult(previous, next) ? previous : next));
     };
-  }, [source, retries, premium]);
+    void source.load((cachedData) => updateResult(ready(cachedData))).then(updateResult);
+    return () => {
+      isCancelled = true;
+    };
+  }, [source, retryCount, premium]);
 
   const retry = useCallback(() => {
-    setResult((last) => (last?.loaded.status === 'ready' ? last : null));
-    setRetries((count) => count + 1);
+    setResult((previous) => (previous?.loaded.status === 'ready' ? previous : null));
+    setRetryCount((count) => count + 1);
   }, []);
 
-  const inMemory = useMemo(() => source.peek(), [source]);
-  const { status, data } =
-    result?.source === source ? result.loaded : inMemory === undefined ? LOADING : ready(inMemory);
+  const { status, data } = result?.source === source ? result.loaded : initialResult.loaded;
   useRetryOnline(status, retry);
   return useMemo(() => ({ status, data, retry }) as Resource<T>, [status, data, retry]);
 }

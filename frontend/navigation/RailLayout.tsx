@@ -67,7 +67,7 @@ export function RailLayout({ state, navigation, children }: Props) {
                   key={tab.name}
                   tab={tab}
                   active={active}
-                  onPress={() => open('Tabs', { screen: tab.name })}
+                  onSelect={(screen) => open('Tabs', { screen })}
                   style={[styles.item, active && styles.active]}
                 />
               );

@@ -1,5 +1,6 @@
 // The floating capsule at the foot of a phone, whose pill follows the navigation state.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import { SlidingPill } from '../components/SlidingPill';
 import { makeStyles, useTheme } from '../hooks/useTheme';
@@ -12,6 +13,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { size, wide } = useTheme();
   const styles = useStyles(insets.bottom);
   const [width, onLayout] = useWidth();
+  const selectTab = useCallback(
+    (tabName: string) => {
+      haptics.select();
+      navigation.navigate(tabName);
+    },
+    [navigation],
+  );
   if (wide) return null;
 
   const slot = width / TABS.length;
@@ -28,10 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={tab.name}
               tab={tab}
               active={index === state.index}
-              onPress={() => {
-                haptics.select();
-                navigation.navigate(tab.name);
-              }}
+              onSelect={selectTab}
               style={styles.tab}
             />
           ))}

@@ -1,4 +1,5 @@
 // One tab of the bar or the rail: an outline icon at rest, a filled one when active.
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon } from '../components/Icon';
@@ -11,16 +12,16 @@ import type { Tab } from './tabs';
 interface Props {
   tab: Tab;
   active: boolean;
-  onPress: () => void;
+  onSelect: (tabName: Tab['name']) => void;
   style: StyleProp<ViewStyle>;
 }
 
-export function TabItem({ tab, active, ...rest }: Props) {
+export const TabItem = memo(function TabItem({ tab, active, onSelect, style }: Props) {
   const { t } = useTranslation();
   const { wide } = useTheme();
   const ink = active ? 'onPrimary' : 'muted';
   return (
-    <Tappable role="tab" aria-selected={active} {...rest}>
+    <Tappable role="tab" aria-selected={active} onPress={() => onSelect(tab.name)} style={style}>
       <Icon name={active ? tab.activeIcon : tab.icon} size="large" color={ink} />
       <Text
         variant={wide ? 'button' : 'tab'}
@@ -32,4 +33,4 @@ export function TabItem({ tab, active, ...rest }: Props) {
       </Text>
     </Tappable>
   );
-}
+});

@@ -6,6 +6,7 @@ import { LanguageRow } from '../components/account/LanguageRow';
 import { ProfileHeader } from '../components/account/ProfileHeader';
 import { SignOutRow } from '../components/account/SignOutRow';
 import { SubscriptionCard } from '../components/account/SubscriptionCard';
+import { Deferred } from '../components/Deferred';
 import { MenuCard } from '../components/MenuCard';
 import { MenuRow } from '../components/MenuRow';
 import { Screen } from '../components/Screen';
@@ -57,16 +58,18 @@ export function AccountScreen() {
         />
       </MenuCard>
 
-      <SectionTitle title={t('account.helpAndData')} />
-      <MenuCard>
-        <HelpRow />
-        <PrivacyRow />
-        <ExportRow />
-      </MenuCard>
-      <MenuCard>
-        <SignOutRow />
-        <DeleteAccountRow />
-      </MenuCard>
+      <Deferred>
+        <SectionTitle title={t('account.helpAndData')} />
+        <MenuCard>
+          <HelpRow />
+          <PrivacyRow />
+          <ExportRow />
+        </MenuCard>
+        <MenuCard>
+          <SignOutRow />
+          <DeleteAccountRow />
+        </MenuCard>
+      </Deferred>
     </Screen>
   );
 }

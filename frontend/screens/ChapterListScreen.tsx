@@ -2,6 +2,7 @@
 import { standing } from '@pupitre/core';
 import { useTranslation } from 'react-i18next';
 import { Awaited } from '../components/Awaited';
+import { Deferred } from '../components/Deferred';
 import { DetailHeader } from '../components/DetailHeader';
 import { Screen } from '../components/Screen';
 import { EmptyState } from '../components/StateView';
@@ -29,7 +30,9 @@ export function ChapterListScreen({ route, navigation }: ScreenProps<'ChapterLis
       <Awaited resource={catalogue}>
         {() =>
           subject?.chapters.map((chapter, index) => (
-            <ChapterCard key={chapter.id} chapter={chapter} number={index + 1} />
+            <Deferred key={chapter.id} enabled={index > 0}>
+              <ChapterCard chapter={chapter} number={index + 1} />
+            </Deferred>
           )) ?? (
             <EmptyState
               icon="library-outline"

@@ -2,6 +2,7 @@
 import { standing } from '@pupitre/core';
 import { useTranslation } from 'react-i18next';
 import { Awaited } from '../components/Awaited';
+import { Deferred } from '../components/Deferred';
 import { Note } from '../components/Note';
 import { PageHeader } from '../components/PageHeader';
 import { SubjectProgress } from '../components/progress/SubjectProgress';
@@ -53,13 +54,17 @@ export function ProgressScreen() {
                 <Note tone="accent" icon="cloud-offline-outline" message={t('progress.partial')} />
               )}
               {historyLoaded && done === 0 && <Note message={t('progress.howTo')} />}
-              {enrolled.map((subject) => (
-                <SubjectProgress key={subject.id} subject={subject} />
+              {enrolled.map((subject, index) => (
+                <Deferred key={subject.id} enabled={index > 0}>
+                  <SubjectProgress subject={subject} />
+                </Deferred>
               ))}
-              {others.length > 0 && <SectionTitle title={t(othersTitleKey)} />}
-              {others.map((subject) => (
-                <SubjectProgress key={subject.id} subject={subject} />
-              ))}
+              <Deferred>
+                {others.length > 0 && <SectionTitle title={t(othersTitleKey)} />}
+                {others.map((subject) => (
+                  <SubjectProgress key={subject.id} subject={subject} />
+                ))}
+              </Deferred>
             </>
           );
         }}
