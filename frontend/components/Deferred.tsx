@@ -1,5 +1,5 @@
-// Renders its children in a background pass after the first paint. For content that starts below the viewport.
-import { useDeferredValue, type ReactNode } from 'react';
+// Renders its children in a background pass after the first paint. For costly or off-screen content.
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 interface Props {
   children: ReactNode;
@@ -8,6 +8,8 @@ interface Props {
 }
 
 export function Deferred({ children, enabled = true }: Props) {
-  const isReady = useDeferredValue(true, !enabled);
+  const [isReady, setIsReady] = useState(!enabled);
+  // `useDeferredValue` has a lower priority: a visible figure would wait for the transitions that render the whole sheet.
+  useEffect(() => startTransition(() => setIsReady(true)), []);
   return isReady ? children : null;
 }

@@ -1,10 +1,11 @@
 // Draws a figure's SVG in the theme's colours and the app's fonts, as wide as its parent.
 import { darkenFigure, FIGURE_COLORS, type Figure } from '@pupitre/core';
-import { useDeferredValue, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { parse, SvgAst, type XmlAST } from 'react-native-svg';
 import { INTER } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
+import { Deferred } from '../Deferred';
 
 const FILL = { width: '100%', height: '100%', style: StyleSheet.absoluteFill };
 const INKS = Object.values(FIGURE_COLORS).flatMap((color) =>
@@ -27,20 +28,21 @@ function setInAppFonts(node: XmlAST): XmlAST {
   return { ...node, props, children };
 }
 
+const FigureSvg = memo(function FigureSvg({ svg, dark }: { svg: string; dark: boolean }) {
+  return <SvgAst ast={parse(dark ? darkenFigure(svg) : svg, setInAppFonts)} override={FILL} />;
+});
+
 export function FigureDrawing({ figure }: { figure: Figure }) {
   // An author's own drawing has no dark twin, and stays on white paper.
   const inPalette = INKS.some((ink) => figure.svg.includes(ink));
   const dark = useTheme().dark && inPalette;
-  // The figure's place is kept at once; its hundreds of shapes follow the first paint.
-  const svg = useDeferredValue(figure.svg, '');
-  const drawing = useMemo(
-    () => svg && <SvgAst ast={parse(dark ? darkenFigure(svg) : svg, setInAppFonts)} override={FILL} />,
-    [svg, dark],
-  );
+  // `aspectRatio` reserves the figure's space, so deferring its SVG elements causes no layout shift.
   const shape = { width: '100%', aspectRatio: figure.width / figure.height } as const;
   return (
     <View aria-hidden style={[shape, !inPalette && styles.paper]}>
-      {drawing || null}
+      <Deferred>
+        <FigureSvg svg={figure.svg} dark={dark} />
+      </Deferred>
     </View>
   );
 }
