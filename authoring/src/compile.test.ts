@@ -8,13 +8,13 @@ import { parseMarkdown } from './markdown/parseMarkdown';
 
 const guide = parseMarkdown(readFileSync('docs/auteurs/guide.md', 'utf8')).root.children;
 
-function examplesFile(language) {
+function writeExamplesFile(language) {
   const examples = guide.filter(({ lang }) => lang === language).map(({ value }) => value);
   return folderWith({ [`a.${language}`]: examples.join('\n\n') })(`a.${language}`);
 }
 
 test('the examples of the authors’ guide make a lesson in the API’s shapes', async () => {
-  const { lesson, problems } = await compileLesson(examplesFile('markdown'));
+  const { lesson, problems } = await compileLesson(writeExamplesFile('markdown'));
   expect(problems).toEqual([]);
   expect(sheetSchema.parse(lesson.course).id).toBe(`${lesson.id}-cours`);
   expect(sheetSchema.parse(lesson.revision).id).toBe(`${lesson.id}-revision`);
@@ -28,17 +28,17 @@ test('the examples of the authors’ guide make a lesson in the API’s shapes',
 });
 
 test.each(['csv', 'gift'])('the guide’s %s example imports', async (language) => {
-  expect(await importQuestions(examplesFile(language))).toMatchObject({ imported: 2, skipped: [] });
+  expect(await importQuestions(writeExamplesFile(language))).toMatchObject({ imported: 2, skipped: [] });
 });
 
 test('many lessons come back in order, with progress, and a twin id is refused', async () => {
   const ids = Array.from({ length: 40 }, (_, index) => `l${index}`);
-  const at = folderWith({
+  const resolvePath = folderWith({
     ...Object.fromEntries(ids.map((id) => [id, lessonText('a', id)])),
     twin: lessonText('a', 'l0'),
   });
   const onProgress = vi.fn();
-  const results = await compileLessons([...ids, 'twin'].map(at), onProgress);
+  const results = await compileLessons([...ids, 'twin'].map(resolvePath), onProgress);
   expect(results.map(({ lesson }) => lesson?.id)).toEqual([...ids, undefined]);
   expect(onProgress).toHaveBeenLastCalledWith(41, 41);
 });

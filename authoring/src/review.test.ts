@@ -15,7 +15,7 @@ test('a review holds until the text is edited', async () => {
 });
 
 test('no review is recorded while one of the lessons has a problem', async () => {
-  const at = folderWith({ 'a.md': lessonText('a'), 'b.md': lessonText('$\\foo$', 'b') });
-  expect(await recordReview([at('a.md'), at('b.md')], review)).toHaveLength(1);
-  expect(readFileSync(at('a.md'), 'utf8')).toBe(lessonText('a'));
+  const resolvePath = folderWith({ 'a.md': lessonText('a'), 'b.md': lessonText('$\\foo$', 'b') });
+  expect(await recordReview([resolvePath('a.md'), resolvePath('b.md')], review)).toHaveLength(1);
+  expect(readFileSync(resolvePath('a.md'), 'utf8')).toBe(lessonText('a'));
 });

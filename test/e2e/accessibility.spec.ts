@@ -1,4 +1,4 @@
-// Sweeps every screen, dialog and backend page in French, the longer of the two languages.
+// Checks every screen, dialog and backend page in French, the longer of the two languages.
 import type { Locator, Page } from '@playwright/test';
 import { openSignIn } from '../../dev/server/testLogin';
 import {
@@ -12,12 +12,13 @@ import { button, heading, LESSON, LESSON_ID } from './support/lesson';
 import { failQuiz, row } from './support/shell';
 
 test.use({ locale: 'fr-FR', serviceWorkers: 'block', contextOptions: { reducedMotion: 'reduce' } });
-test.slow();
+// Each test visits about 50 screens.
+test.setTimeout(10 * 60_000);
 
 const DAY_MS = 86_400_000;
 
 /** Opens every screen in turn, and expects `findDefects` to return nothing on each. */
-async function sweepScreens(page: Page, findDefects: (page: Page) => Promise<string[]>) {
+async function checkAllScreens(page: Page, findDefects: (page: Page) => Promise<string[]>) {
   /** `content` is a locator or a text that appears once the screen has loaded. */
   async function checkScreen(content: Locator | string) {
     const locator = typeof content === 'string' ? page.getByText(content) : content;
@@ -106,7 +107,7 @@ async function sweepScreens(page: Page, findDefects: (page: Page) => Promise<str
 }
 
 test('no screen has an axe violation, in the light or the dark theme', async ({ page }) => {
-  await sweepScreens(page, async () => {
+  await checkAllScreens(page, async () => {
     const violations = [];
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
@@ -122,13 +123,13 @@ test('no screen has an axe violation, in the light or the dark theme', async ({ 
 });
 
 test('every control takes keyboard focus and shows it', async ({ page }) => {
-  await sweepScreens(page, findFocusDefects);
+  await checkAllScreens(page, findFocusDefects);
 });
 
 test('no text is clipped or overlaps at 320 px with a 200 % font size', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await setBrowserFontScale(page, 2);
-  await sweepScreens(page, findLayoutDefects);
+  await checkAllScreens(page, findLayoutDefects);
 });
 
 test("text follows the browser's font size", async ({ page, asPupil }) => {

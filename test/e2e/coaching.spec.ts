@@ -22,7 +22,7 @@ const test = base.extend<{ secondDevice: Page }>({
 });
 
 const parisDay = new Intl.DateTimeFormat('sv', { timeZone: 'Europe/Paris' });
-const dayIn = (count: number) =>
+const getRelativeDay = (count: number) =>
   new Date(Date.parse(parisDay.format()) + count * 86_400_000).toISOString().slice(0, 10);
 
 async function createPupil({ premium = false } = {}) {
@@ -34,8 +34,8 @@ async function createPupil({ premium = false } = {}) {
     family,
     profile,
     open: (page: Page) => family.open(page, profile),
-    async tookQuiz(score: number, daysAgo = 0) {
-      const at = daysAgo ? `${dayIn(-daysAgo)}T10:00:00Z` : new Date().toISOString();
+    async submitAttempt(score: number, daysAgo = 0) {
+      const at = daysAgo ? `${getRelativeDay(-daysAgo)}T10:00:00Z` : new Date().toISOString();
       const { status } = await family.post('/attempts', {
         id: randomUUID(),
         profileId: profile.id,
@@ -49,7 +49,7 @@ async function createPupil({ premium = false } = {}) {
       });
       expect(status).toBe(200);
     },
-    async answerRight(page: Page, position: string) {
+    async answerCorrectly(page: Page, position: string) {
       await expect(page.getByText(`Question ${position}`)).toBeVisible();
       const shown = await page.getByTestId(/^question-/).getAttribute('data-testid');
       const { kind, correct, key } = questions.find(({ id }) => shown === `question-${id}`);
@@ -57,14 +57,14 @@ async function createPupil({ premium = false } = {}) {
       else for (const choice of correct) await page.getByTestId(`choice-${choice}`).click();
       await button(page, /^(Next|Submit)$/).click();
     },
-    async expectExportedThenDeleted(held: object) {
-      const exported = async () => (await family.get('/me/export')).body.profiles;
-      expect(await exported()).toMatchObject([held]);
+    async expectExportedThenDeleted(expectedProfile: object) {
+      const getExportedProfiles = async () => (await family.get('/me/export')).body.profiles;
+      expect(await getExportedProfiles()).toMatchObject([expectedProfile]);
       await family.addProfile('Tom', '6e');
       await family.delete(`/profiles/${profile.id}`);
-      expect(await exported()).toMatchObject([{ name: 'Tom', practiceRuns: [], plans: [] }]);
+      expect(await getExportedProfiles()).toMatchObject([{ name: 'Tom', practiceRuns: [], plans: [] }]);
     },
-    stored: (kind: string) =>
+    pollServerHistory: (kind: string) =>
       expect.poll(async () => (await family.get(`/progress?profileId=${profile.id}`)).body[kind]),
   };
 }
@@ -101,23 +101,23 @@ test("yesterday's misses are reviewed offline, and the streak reaches a second d
   secondDevice,
 }) => {
   const pupil = await createPupil();
-  await pupil.tookQuiz(8, 1);
+  await pupil.submitAttempt(8, 1);
   await pupil.open(page);
   await expect(heading(page, '1-day streak')).toBeVisible();
   await button(page, 'Review 2 questions').click();
-  await pupil.answerRight(page, '1 of 2');
+  await pupil.answerCorrectly(page, '1 of 2');
   await page.reload();
   await expect(page.getByText('Question 2 of 2')).toBeVisible();
 
   await context.setOffline(true);
-  await pupil.answerRight(page, '2 of 2');
+  await pupil.answerCorrectly(page, '2 of 2');
   await expect(page.getByTestId('score')).toContainText('2 out of 2');
   await expect(button(page, 'Unlock corrections')).toBeVisible();
   await expect(page.getByTestId(/^correction-/)).toHaveCount(0);
   await button(page, /^Go .*Home$/i).click();
   await expect(page.getByTestId('streak')).toContainText(/2-day streak.*Daily reviewDone/);
   await context.setOffline(false);
-  await pupil.stored('practiceRuns').toHaveLength(1);
+  await pupil.pollServerHistory('practiceRuns').toHaveLength(1);
 
   await pupil.open(secondDevice);
   await expect(secondDevice.getByTestId('streak')).toContainText(/2-day streak.*Daily reviewDone/);
@@ -129,15 +129,15 @@ test("a plan shows today's share on Home, and is ticked and deleted on a second 
   secondDevice,
 }) => {
   const pupil = await createPupil();
-  await pupil.tookQuiz(3, 2);
+  await pupil.submitAttempt(3, 2);
   await pupil.open(page);
   await row(page, 'Revision plan').click();
-  await page.getByLabel('Date of the test').fill(dayIn(-1));
+  await page.getByLabel('Date of the test').fill(getRelativeDay(-1));
   await button(page, 'Make my plan').click();
   await expect(page.getByRole('alert')).toContainText(['a name', 'Pick a date', 'at least one subject']);
 
   await page.getByLabel('Name of the plan').fill('Contrôle de jeudi');
-  await page.getByLabel('Date of the test').fill(dayIn(3));
+  await page.getByLabel('Date of the test').fill(getRelativeDay(3));
   await expect(page.getByText(/^In 3 days · \w+day,? \d+ \w+ \d{4}$/)).toBeVisible();
   await pressByKeyboard(page.getByRole('checkbox', { name: 'Mathématiques' }), 'Space');
   await expectAccessible(page);
@@ -146,16 +146,16 @@ test("a plan shows today's share on Home, and is ticked and deleted on a second 
   await button(page, 'Back').click();
   await expect(page.getByTestId('todays-share')).toContainText(/Pythagore.*Needs work · 30\s%/);
 
-  await pupil.stored('plans').toHaveLength(1);
-  await pupil.tookQuiz(9);
+  await pupil.pollServerHistory('plans').toHaveLength(1);
+  await pupil.submitAttempt(9);
   await pupil.open(secondDevice);
   await expect(secondDevice.getByTestId('todays-share')).toContainText(/Pythagore.*Worked on today/);
   await row(secondDevice, 'Contrôle de jeudi').click();
   await button(secondDevice, 'Delete the plan').click();
   await button(secondDevice, 'Delete').click();
   await expect(secondDevice.getByTestId('todays-share')).toHaveCount(0);
-  await pupil.stored('plans').toMatchObject([{ deleted: true }]);
-  await pupil.expectExportedThenDeleted({ plans: [{ date: dayIn(3) }] });
+  await pupil.pollServerHistory('plans').toMatchObject([{ deleted: true }]);
+  await pupil.expectExportedThenDeleted({ plans: [{ date: getRelativeDay(3) }] });
 });
 
 test('a mock exam keeps its deadline through a reload, and is marked out of 20 when the time is up', async ({
@@ -169,17 +169,17 @@ test('a mock exam keeps its deadline through a reload, and is marked out of 20 w
   await page.getByRole('checkbox', { name: 'Mathématiques' }).click();
   await expect(page.getByText('20 questions · 40 min')).toBeVisible();
   await button(page, 'Start the timer').click();
-  await pupil.answerRight(page, '1 of 20');
+  await pupil.answerCorrectly(page, '1 of 20');
 
   await page.clock.setSystemTime(Date.now() + 31 * 60_000);
   await page.reload();
   await expect(page.getByRole('timer')).toHaveAccessibleName(/^Time left: \d:\d\d$/);
-  await pupil.answerRight(page, '2 of 20');
+  await pupil.answerCorrectly(page, '2 of 20');
   await page.clock.setSystemTime(Date.now() + 40 * 60_000);
   await expect(page.getByTestId('score')).toContainText('2/20');
   await expect(page.getByTestId('lessons-to-revisit')).toContainText(/Pythagore.*18 of 20 missed/);
   await expect(page.getByTestId('explanation')).toHaveCount(20);
-  await pupil.stored('practiceRuns').toHaveLength(1);
+  await pupil.pollServerHistory('practiceRuns').toHaveLength(1);
 
   await pupil.open(secondDevice);
   await row(secondDevice, 'Mock exam').click();
@@ -198,12 +198,12 @@ test('a speciality moves under "Your subjects" once the pupil names it', async (
 });
 
 test("the family view shows each child's week, trend and weak lessons", async ({ page }) => {
-  const { family, profile, tookQuiz } = await createPupil();
+  const { family, profile, submitAttempt } = await createPupil();
   const brother = await family.addProfile('Tom', '6e');
   await family.open(page, brother);
   await tab(page, 'Account').click();
-  await tookQuiz(1, 7);
-  await tookQuiz(4);
+  await submitAttempt(1, 7);
+  await submitAttempt(4);
   await row(page, 'Family view').click();
   await expect(page.getByTestId(`child-${profile.id}`)).toContainText(
     /Léa.*1 day worked.*\+30 points.*Stuck on.*Pythagore.*40\s%/,

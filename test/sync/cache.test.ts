@@ -10,7 +10,7 @@ import { networkError, settle } from './support/phone';
 
 const lessonOf = (phone, id) => phone.data.catalogues.findLesson(id);
 const chapterOf = (phone) => phone.data.catalogues.store.getState()['4e'].subjects[0].chapters[0];
-const fifthOfBudget = () => createNoise(CACHE_BUDGET_BYTES / 7);
+const createFifthOfBudget = () => createNoise(CACHE_BUDGET_BYTES / 7);
 
 test('the app starts and shows an opened lesson without waiting for any request', async () => {
   const { phone } = await createHome();
@@ -148,10 +148,10 @@ test('a chapter that does not fit says so, and its lessons still open online', a
 test('past its budget the cache drops the least recently used, but not a quiz under way', async () => {
   const { phone } = await createHome();
   const { version } = await phone.answerQuiz(2);
-  for (const key of ['a', 'b', 'c', 'd', 'e']) await phone.data.cache.put(key, fifthOfBudget());
+  for (const key of ['a', 'b', 'c', 'd', 'e']) await phone.data.cache.put(key, createFifthOfBudget());
   await settle(await phone.data.cache.get('a'));
   await phone.launch();
-  for (const key of ['f', 'g']) await phone.data.cache.put(key, fifthOfBudget());
+  for (const key of ['f', 'g']) await phone.data.cache.put(key, createFifthOfBudget());
   phone.goOffline();
   await phone.launch();
   expect([...'abcdefg'].filter(phone.data.cache.isStored)).toEqual([...'adefg']);
@@ -164,7 +164,7 @@ test('past its budget the cache drops the least recently used, but not a quiz un
 
 test('a full disk costs the cache, not the work', async () => {
   const { phone, storedScores } = await createHome();
-  await phone.data.cache.put('large', fifthOfBudget());
+  await phone.data.cache.put('large', createFifthOfBudget());
   phone.disk.capacity = phone.disk.size();
   phone.goOffline();
   for (const score of [1, 2, 3, 4, 5, 6]) await phone.takeQuiz(score);
